@@ -1,0 +1,6 @@
+export * from './channelMessages'
+export * from './iceFragment'
+export * from './iceServerLinks'
+export * from './sessionDescription'
+export * from './tuning'
+export * from './whip'
