@@ -1,0 +1,96 @@
+import { type ChildProcess, spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import getPort from 'get-port'
+import { getBuildDirectory, SERVER_DIRECTORY } from './paths'
+import { waitUntil } from './waitUntil'
+
+const ENTRY_ARGUMENTS = {
+  memory: ['dev/main.ts', '--memory'],
+  dev: ['dev/main.ts'],
+  production: ['src/main.ts'],
+}
+
+export interface ServerOptions {
+  /** `memory` and `dev` have the demo organization and the /dev routes; only `dev` persists. */
+  entry?: keyof typeof ENTRY_ARGUMENTS
+  port?: number
+  environment?: Record<string, string>
+}
+
+export interface ServerProcess {
+  url: string
+  port: number
+  dataDirectory: string
+  /** The environment of the process, for running a server command on the same data. */
+  environment: NodeJS.ProcessEnv
+  getProcessId(): number | undefined
+  getOutput(): string
+  /** Ends the process and keeps its data. */
+  stop(signal?: NodeJS.Signals): Promise<void>
+  /** Starts a stopped server again on the same port and data. */
+  start(): Promise<void>
+  /** Ends the process and deletes its data. */
+  dispose(): Promise<void>
+}
+
+/** Starts the real server in a child process, on loopback and a temporary data directory. */
+export async function startServerProcess(options: ServerOptions = {}): Promise<ServerProcess> {
+  const port = options.port ?? (await getPort())
+  const url = `http://localhost:${port}`
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'hallbeam-'))
+  const environment = {
+    ...process.env,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    PUBLIC_URL: url,
+    DATA_DIRECTORY: dataDirectory,
+    DASHBOARD_DIRECTORY: getBuildDirectory('dashboard'),
+    SENDER_DIRECTORY: getBuildDirectory('sender-web'),
+    ...options.environment,
+  }
+  let child: ChildProcess | undefined
+  let output = ''
+
+  function isRunning(): boolean {
+    return child?.exitCode === null && child.signalCode === null
+  }
+
+  async function start(): Promise<void> {
+    const nodeArguments = ['--import', 'tsx', ...ENTRY_ARGUMENTS[options.entry ?? 'memory']]
+    child = spawn(process.execPath, nodeArguments, { cwd: SERVER_DIRECTORY, env: environment })
+    child.stdout?.on('data', (chunk) => (output += chunk))
+    child.stderr?.on('data', (chunk) => (output += chunk))
+    await waitUntil(`the server answers on port ${port}`, async () => {
+      if (!isRunning()) throw new Error(`The server exited at start:\n${output}`)
+      const response = await fetch(`${url}/health`).catch(() => null)
+      return response?.ok === true
+    })
+  }
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    if (!child || !isRunning()) return
+    child.kill(signal)
+    await once(child, 'exit')
+  }
+
+  async function dispose(): Promise<void> {
+    await stop('SIGKILL')
+    await rm(dataDirectory, { recursive: true, force: true })
+  }
+
+  await start()
+  return {
+    url,
+    port,
+    dataDirectory,
+    environment,
+    getProcessId: () => child?.pid,
+    getOutput: () => output,
+    start,
+    stop,
+    dispose,
+  }
+}
