@@ -1,0 +1,43 @@
+import { spacing, tvColors } from '@hallbeam/theme'
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet, Text, View } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Canvas } from '../../src/components/Canvas'
+import { useAreFontsSettled } from '../../src/components/fonts'
+import { textStyles } from '../../src/components/textStyles'
+import { galleryEntries } from './galleryEntries'
+
+/** Draws one entry, or the list of entries when `entryId` names none. */
+export function Gallery({ entryId }: { entryId: string }): ReactElement | null {
+  const entry = galleryEntries.find(({ id }) => id === entryId)
+  if (!useAreFontsSettled()) return null
+  if (!entry) return <GalleryList />
+  return (
+    <SafeAreaProvider>
+      <Canvas>
+        <View style={styles.entry} testID="gallery-entry">
+          {entry.render()}
+        </View>
+      </Canvas>
+    </SafeAreaProvider>
+  )
+}
+
+function GalleryList(): ReactElement {
+  return (
+    <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>
+      <Text style={textStyles.title}>Receiver screens</Text>
+      {galleryEntries.map(({ id, title }) => (
+        <a key={id} href={`?gallery=${id}`} data-gallery-entry={id}>
+          <Text style={textStyles.body}>{title}</Text>
+        </a>
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  entry: { flex: 1 },
+  list: { backgroundColor: tvColors.background },
+  listContent: { padding: spacing.xxl, gap: spacing.xs },
+})

@@ -1,0 +1,3 @@
+import type { GalleryEntry } from './galleryEntry'
+
+export const galleryEntries: GalleryEntry[] = []

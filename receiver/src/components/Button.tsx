@@ -1,0 +1,90 @@
+import { radii, spacing, tvColors } from '@hallbeam/theme'
+import { useState, type ReactElement } from 'react'
+import { Pressable, StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native'
+import { useIsInputActive } from './focus'
+import { Icon, type IconName } from './Icon'
+import { textStyles } from './textStyles'
+
+/** The width of the focus ring and its gap, which surround the visible pill. */
+export const FOCUS_RING_INSET = 5
+const FOCUS_RING_WIDTH = 2
+
+interface ButtonProps {
+  label: string
+  onPress(): void
+  icon?: IconName
+  /** Keeps `label` for screen readers only. */
+  isIconOnly?: boolean
+  isDestructive?: boolean
+  /** Set on the first control of each focus group. */
+  hasPreferredFocus?: boolean
+  /** A fixed pill size, for keypads. */
+  size?: { width: number; height: number }
+  labelStyle?: StyleProp<TextStyle>
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  isIconOnly = false,
+  isDestructive = false,
+  hasPreferredFocus = false,
+  size,
+  labelStyle,
+}: ButtonProps): ReactElement {
+  const isActive = useIsInputActive()
+  const [hasFocus, setHasFocus] = useState(false)
+  // A control that is disabled while focused gets no blur event.
+  if (hasFocus && !isActive) setHasFocus(false)
+  const restingColor = isDestructive ? tvColors.error : tvColors.text
+  const color = hasFocus ? tvColors.onAccent : restingColor
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={!isActive}
+      focusable={isActive}
+      hasTVPreferredFocus={isActive && hasPreferredFocus}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      onPress={onPress}
+      style={[styles.ring, hasFocus && styles.ringFocused]}
+    >
+      {({ pressed }) => (
+        <View
+          style={[
+            styles.pill,
+            size ?? styles.pillSize,
+            hasFocus && { backgroundColor: restingColor },
+            pressed && styles.pillPressed,
+          ]}
+        >
+          {icon && <Icon name={icon} size={isIconOnly ? 24 : 18} color={color} />}
+          {!isIconOnly && <Text style={[textStyles.control, labelStyle, { color }]}>{label}</Text>}
+        </View>
+      )}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    padding: FOCUS_RING_INSET - FOCUS_RING_WIDTH,
+    borderWidth: FOCUS_RING_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: radii.pill,
+  },
+  ringFocused: { borderColor: tvColors.accent },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: tvColors.control,
+  },
+  pillSize: { height: 42, paddingHorizontal: spacing.lg - 2 },
+  pillPressed: { opacity: 0.8 },
+})
