@@ -1,0 +1,6 @@
+export { unwrapResponse, type Schemas } from '@hallbeam/api-client'
+export { api } from './client'
+export { getErrorMessage, getFieldIssues, hasErrorStatus } from './errors'
+export { LIVE_POLL_INTERVAL_MS } from './queryClient'
+export { useAction } from './useAction'
+export { useSubmit } from './useSubmit'

@@ -1,0 +1,10 @@
+.row {
+  display: flex;
+  gap: var(--space-xs);
+}
+
+.row > input {
+  font-family: var(--font-monospace);
+  font-size: 13px;
+  text-overflow: ellipsis;
+}
