@@ -1,4 +1,4 @@
-import { ApiError, UNEXPECTED_RESPONSE_CODE } from '@hallbeam/api-client'
+import { ApiError, UNEXPECTED_RESPONSE_CODE, type Schemas } from '@hallbeam/api-client'
 
 export interface FieldIssue {
   path: string
@@ -25,9 +25,7 @@ export function getErrorMessage(error: unknown): string {
 
 /** Returns the per-field messages of a validation refusal; `path` is dot-separated. */
 export function getFieldIssues(error: unknown): FieldIssue[] {
-  if (!(error instanceof ApiError) || !Array.isArray(error.details)) return []
-  return error.details.filter(
-    (detail: Partial<FieldIssue> | null): detail is FieldIssue =>
-      typeof detail?.path === 'string' && typeof detail.message === 'string',
-  )
+  if (!(error instanceof ApiError)) return []
+  const details = error.details as Schemas['ErrorResponse']['error']['details']
+  return Object.entries(details?.fields ?? {}).map(([path, message]) => ({ path, message }))
 }
