@@ -1,0 +1,79 @@
+import { CONTROL_CHANNEL_LABEL, CONTROL_CHANNEL_OPTIONS } from '../channelMessages'
+import { PEER_CONNECTION_CONFIGURATION } from '../tuning'
+import type { ScreenCapture, SenderDevice } from './device'
+import { ENCODER_SETTINGS, type ContentMode } from './encoderSettings'
+import type { WhipResource } from './whipClient'
+
+/** The pool gathers host candidates before there is a local description. */
+const CONFIGURATION = { ...PEER_CONNECTION_CONFIGURATION, iceCandidatePoolSize: 1 }
+
+/** A send-only peer connection whose offer is ready before there is anything to send. */
+export interface OutboundPeer {
+  connection: RTCPeerConnection
+  channel: RTCDataChannel
+  offerSdp: string
+  applyAnswer(resource: WhipResource): Promise<void>
+  /** With null, nothing is sent and the display keeps its last frame. */
+  sendCapture(capture: ScreenCapture | null, contentMode: ContentMode): Promise<void>
+}
+
+export async function createOutboundPeer(
+  device: SenderDevice,
+  hasAudio: boolean,
+): Promise<OutboundPeer> {
+  const connection = device.createPeerConnection({ ...CONFIGURATION })
+  try {
+    const video = connection.addTransceiver('video', { direction: 'sendonly' })
+    if (device.videoCodecs) video.setCodecPreferences(device.videoCodecs)
+    const audio = hasAudio ? connection.addTransceiver('audio', { direction: 'sendonly' }) : null
+    const channel = connection.createDataChannel(CONTROL_CHANNEL_LABEL, CONTROL_CHANNEL_OPTIONS)
+    const { sdp: offerSdp = '' } = await connection.createOffer()
+
+    return {
+      connection,
+      channel,
+      offerSdp,
+
+      // TURN servers arrive with the answer and must be set before the local description
+      // (RFC 9725, section 4.6), or using them would take an ICE restart.
+      async applyAnswer({ answerSdp, iceServers }) {
+        if (iceServers.length > 0) connection.setConfiguration({ ...CONFIGURATION, iceServers })
+        await connection.setLocalDescription({ type: 'offer', sdp: offerSdp })
+        await connection.setRemoteDescription({ type: 'answer', sdp: answerSdp })
+      },
+
+      async sendCapture(capture, contentMode) {
+        await Promise.all([
+          capture &&
+            device.supportsContentMode &&
+            applyContentMode(video.sender, capture.videoTrack, contentMode),
+          video.sender.replaceTrack(capture?.videoTrack ?? null),
+          audio?.sender.replaceTrack(capture?.audioTrack ?? null),
+        ])
+      },
+    }
+  } catch (error) {
+    connection.close()
+    throw error
+  }
+}
+
+async function applyContentMode(
+  sender: RTCRtpSender,
+  track: MediaStreamTrack,
+  contentMode: ContentMode,
+): Promise<void> {
+  const { contentHint, degradationPreference, frameRate, maxBitrate } =
+    ENCODER_SETTINGS[contentMode]
+  track.contentHint = contentHint
+  const parameters = sender.getParameters()
+  const encodings = parameters.encodings.map((encoding) => ({
+    ...encoding,
+    maxFramerate: frameRate,
+    maxBitrate,
+  }))
+  // A browser that rejects these parameters still presents, with its defaults.
+  await sender
+    .setParameters({ ...parameters, encodings, degradationPreference })
+    .catch(() => undefined)
+}
