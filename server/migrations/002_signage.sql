@@ -1,4 +1,4 @@
--- The file of a row is DATA_DIRECTORY/media/<id>. It never changes after the insert.
+-- The files of a row are DATA_DIRECTORY/media/<id> and <id>.thumbnail. Neither ever changes.
 CREATE TABLE media_assets (
   id TEXT PRIMARY KEY,
   organization_id TEXT NOT NULL REFERENCES organizations (id) ON DELETE CASCADE,
@@ -24,6 +24,9 @@ CREATE TABLE playlists (
   name TEXT NOT NULL,
   -- Incremented by every save. A save must name the revision that it was based on.
   revision INTEGER NOT NULL,
+  -- Derived from playlist_items at every save, so that the list of playlists reads no items.
+  item_count INTEGER NOT NULL,
+  total_duration_sec INTEGER NOT NULL,
   updated_by_name TEXT NOT NULL,
   updated_at INTEGER NOT NULL
 ) STRICT;
@@ -33,15 +36,12 @@ CREATE INDEX playlists_by_organization ON playlists (organization_id);
 CREATE TABLE playlist_items (
   playlist_id TEXT NOT NULL REFERENCES playlists (id) ON DELETE CASCADE,
   item_index INTEGER NOT NULL,
-  id TEXT NOT NULL,
-  kind TEXT NOT NULL CHECK (kind IN ('template', 'website', 'image', 'video')),
-  duration_sec INTEGER NOT NULL CHECK (duration_sec BETWEEN 5 AND 3600),
-  template_id TEXT,
-  template_fields TEXT,
-  url TEXT,
+  -- A PlaylistItemInput as JSON, whose properties depend on its kind.
+  content TEXT NOT NULL,
   -- The file of an image or video item, or the photo of an announcement template.
   media_id TEXT REFERENCES media_assets (id),
   PRIMARY KEY (playlist_id, item_index)
-) STRICT, WITHOUT ROWID;
+) STRICT;
 
-CREATE INDEX playlist_items_by_media ON playlist_items (media_id) WHERE media_id IS NOT NULL;
+CREATE INDEX playlist_items_by_media ON playlist_items (media_id, playlist_id)
+  WHERE media_id IS NOT NULL;
