@@ -14,6 +14,7 @@ export type NoticeIcon =
   | 'search'
   | 'shield'
   | 'slash'
+  | 'smartphone'
   | 'users'
   | 'volume-x'
   | 'wifi-off'

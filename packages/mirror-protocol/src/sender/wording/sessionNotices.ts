@@ -92,7 +92,8 @@ export function getPresentationNotice(presentation: Presentation, name: string):
       icon: 'volume-x',
       tone: 'warning',
       title: 'You’re presenting without sound',
-      message: 'Choose again, pick a browser tab and turn on its audio in the browser’s window.',
+      message:
+        'Change what’s shared: pick a browser tab, and switch on its audio before you confirm.',
     }
   }
   return {
