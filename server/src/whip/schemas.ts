@@ -21,7 +21,7 @@ export const whipRefusalCodeSchema = z
     'invalid_sdp',
     'unsupported_offer',
     'unsupported_media_type',
-    'payload_too_large',
+    'body_too_large',
     'method_not_allowed',
     'session_not_found',
     'precondition_required',
@@ -50,6 +50,8 @@ export const iceServerSchema = z
   .object({ urls: z.string(), username: z.string(), credential: z.string() })
   .meta({ id: 'IceServer' })
 
+export const connectionNameParamsSchema = z.object({ connectionName: z.string().max(200) })
+
 export const offerQuerySchema = z.object({
   senderName: z.string().max(200).optional(),
   senderPlatform: z.string().max(40).optional(),
@@ -70,7 +72,6 @@ export const whipRequestSchema = z
       'if-match': z.string().optional(),
     }),
     body: z.string(),
-    senderAddress: z.string(),
     isOffSite: z.boolean(),
     iceServers: z.array(iceServerSchema),
   })
@@ -119,6 +120,5 @@ export const presenterSettingsSchema = z
 
 export type DisplayAvailability = z.infer<typeof displayAvailabilitySchema>
 export type IceServer = z.infer<typeof iceServerSchema>
-export type WhipRefusalCode = z.infer<typeof whipRefusalCodeSchema>
 export type WhipRequest = z.infer<typeof whipRequestSchema>
 export type WhipResponse = z.infer<typeof whipResponseSchema>
