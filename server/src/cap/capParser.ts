@@ -1,0 +1,40 @@
+import { extname } from 'node:path'
+import { Piscina } from 'piscina'
+import type { CapParseResult } from './capTypes.js'
+import { parseCapDocument } from './parseCapDocument.js'
+import type { CapSource } from './parseCapDocument.js'
+
+// Nearly every real message is smaller, and parses in less time than a worker needs to start.
+const MAX_INLINE_SIZE_BYTES = 64 * 1024
+const WORKER_TIMEOUT_MS = 20_000
+const WORKER_IDLE_TIMEOUT_MS = 120_000
+const MAX_WORKER_COUNT = 2
+
+export interface CapParser {
+  parse(source: CapSource): Promise<CapParseResult>
+  close(): Promise<void>
+}
+
+/** Parses large bodies on a worker thread, so that they cannot delay other alerts. */
+export function createCapParser(): CapParser {
+  const extension = extname(import.meta.url)
+  let pool: Piscina<CapSource, CapParseResult> | undefined
+
+  return {
+    async parse(source) {
+      if (source.body.length <= MAX_INLINE_SIZE_BYTES) return parseCapDocument(source)
+      pool ??= new Piscina({
+        filename: new URL(`./capWorker${extension}`, import.meta.url).href,
+        execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+        minThreads: 0,
+        maxThreads: MAX_WORKER_COUNT,
+        idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+      })
+      // A timeout rejects, so the provider gets a 5xx and retries: the cause may be load.
+      return pool.run(source, { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) })
+    },
+    async close() {
+      await pool?.destroy()
+    },
+  }
+}

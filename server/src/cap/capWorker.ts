@@ -1,0 +1,2 @@
+// Piscina calls a worker module's default export.
+export { parseCapDocument as default } from './parseCapDocument.js'
