@@ -1,0 +1,58 @@
+import { useEffect, useRef, type ReactElement } from 'react'
+import { StyleSheet, TVFocusGuideView } from 'react-native'
+import { WebView } from 'react-native-webview'
+import type { LoadingViewProps } from './signagePlatform'
+
+/** Android reports a failed load as finished just before its error, and paints after finishing. */
+export const SETTLE_DELAY_MS = 400
+const ALLOWED_URL_PATTERN = /^(https?:|about:(blank|srcdoc)$)/i
+/** A script dialog is a window of its own, which would take the remote and cover an alert. */
+const DISABLE_DIALOGS_SCRIPT = `
+  window.alert = window.confirm = window.prompt = window.print = window.open = function () { return null };
+  true;`
+
+/** A top-level page that cannot take the focus, make a sound, or open a window or another app. */
+export function NativeWebsiteView({ uri, onReady, onError }: LoadingViewProps): ReactElement {
+  const settleTimerId = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const hasFailed = useRef(false)
+  useEffect(() => () => clearTimeout(settleTimerId.current), [])
+
+  function handleLoad(): void {
+    clearTimeout(settleTimerId.current)
+    if (!hasFailed.current) settleTimerId.current = setTimeout(onReady, SETTLE_DELAY_MS)
+  }
+
+  function handleFailure(reason: string): void {
+    clearTimeout(settleTimerId.current)
+    hasFailed.current = true
+    onError(reason)
+  }
+
+  return (
+    <TVFocusGuideView focusable={false} style={styles.container}>
+      <WebView
+        source={{ uri }}
+        // The library hands every URL outside this list to Linking, which opens other apps.
+        originWhitelist={['*']}
+        onShouldStartLoadWithRequest={(request) => ALLOWED_URL_PATTERN.test(request.url)}
+        injectedJavaScriptBeforeContentLoaded={DISABLE_DIALOGS_SCRIPT}
+        injectedJavaScript={DISABLE_DIALOGS_SCRIPT}
+        javaScriptCanOpenWindowsAutomatically={false}
+        // Nobody taps a TV, so only muted media plays: a page stays silent under a silent alert.
+        mediaPlaybackRequiresUserAction
+        showsVerticalScrollIndicator={false}
+        showsHorizontalScrollIndicator={false}
+        onLoad={handleLoad}
+        onError={({ nativeEvent }) =>
+          handleFailure(`The website could not be reached (${nativeEvent.description})`)
+        }
+        onHttpError={({ nativeEvent }) =>
+          handleFailure(`The website answered with error ${nativeEvent.statusCode}`)
+        }
+        onRenderProcessGone={() => handleFailure('The website crashed')}
+      />
+    </TVFocusGuideView>
+  )
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'none' } })
