@@ -43,6 +43,8 @@ CREATE INDEX user_sessions_by_user ON user_sessions (user_id);
 CREATE TABLE account_links (
   user_id TEXT PRIMARY KEY REFERENCES users (id) ON DELETE CASCADE,
   token_hash TEXT NOT NULL UNIQUE,
+  -- The creator has seen the token, so the link must not outlive the creator's account.
+  created_by_user_id TEXT REFERENCES users (id) ON DELETE CASCADE,
   expires_at INTEGER NOT NULL
 ) STRICT;
 

@@ -24,6 +24,7 @@ CREATE TABLE displays (
   device_id TEXT NOT NULL,
   model TEXT NOT NULL,
   app_version TEXT NOT NULL,
+  app_version_rank INTEGER NOT NULL,
   -- Both are NULL while unpaired.
   credential_hash TEXT UNIQUE,
   revocation_token_hash TEXT UNIQUE,
@@ -61,9 +62,8 @@ CREATE TABLE report_receipts (
   display_id TEXT NOT NULL REFERENCES displays (id) ON DELETE CASCADE,
   report_id TEXT NOT NULL,
   received_at INTEGER NOT NULL,
-  UNIQUE (display_id, report_id)
-) STRICT;
-CREATE INDEX report_receipts_by_time ON report_receipts (received_at);
+  PRIMARY KEY (display_id, report_id)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE mirror_sessions (
   id TEXT NOT NULL,

@@ -103,7 +103,7 @@ export function defineRoute<
       if (body && 'user' in principal) principal = await authorize(access, request, authenticator)
       response.status(getSuccessStatus(definition))
       const reply = await handle({ ...principal, ...input } as HandlerInput<A, Params, Query, Body>)
-      if (definition.response) response.json(reply)
+      if (definition.response) response.set('Cache-Control', 'no-store').json(reply)
       else if (!definition.rawResponse) response.end()
     },
   }

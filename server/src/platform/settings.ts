@@ -72,7 +72,6 @@ const environmentSchema = z
     dataDirectory: values.DATA_DIRECTORY,
     databasePath: path.join(values.DATA_DIRECTORY, 'hallbeam.sqlite'),
     mediaDirectory: path.join(values.DATA_DIRECTORY, 'media'),
-    thumbnailDirectory: path.join(values.DATA_DIRECTORY, 'thumbnails'),
     dashboardDirectory: values.DASHBOARD_DIRECTORY,
     senderDirectory: values.SENDER_DIRECTORY,
     mediaQuotaBytes: values.MEDIA_QUOTA_MB * BYTES_PER_MEBIBYTE,

@@ -12,7 +12,7 @@ interface PendingWrite {
 /** Group commit: frequent small writes share one transaction and therefore one fsync. */
 export interface WriteBatcher {
   /** Resolves once `write` is durable. A `write` that throws is rolled back alone. */
-  enqueue(write: () => void): Promise<void>
+  enqueue<Result>(write: () => Result): Promise<Result>
   flush(): void
 }
 
@@ -49,9 +49,14 @@ export function createWriteBatcher(database: Database): WriteBatcher {
 
   return {
     flush,
-    enqueue: (write) =>
-      new Promise((resolve, reject) => {
-        pendingWrites.push({ write, resolve, reject })
+    enqueue: <Result>(write: () => Result) =>
+      new Promise<Result>((resolve, reject) => {
+        let result: Result
+        pendingWrites.push({
+          write: () => void (result = write()),
+          resolve: () => resolve(result),
+          reject,
+        })
         if (pendingWrites.length >= MAX_BATCH_SIZE) flush()
         else timer ??= setTimeout(flush, BATCH_DELAY_MS)
       }),

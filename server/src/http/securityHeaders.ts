@@ -1,0 +1,55 @@
+import type { RequestHandler } from 'express'
+import helmet, { contentSecurityPolicy } from 'helmet'
+
+type Directives = Record<string, string[]>
+
+const BASE_DIRECTIVES: Directives = {
+  defaultSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'none'"],
+  frameAncestors: ["'none'"],
+}
+
+/** No upgrade-insecure-requests, which would cut the sender page off from displays on the LAN. */
+const PAGE_DIRECTIVES: Directives = {
+  ...BASE_DIRECTIVES,
+  defaultSrc: ["'self'"],
+  formAction: ["'self'"],
+  objectSrc: ["'none'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'", 'data:'],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  mediaSrc: ["'self'", 'data:', 'blob:'],
+  workerSrc: ["'self'", 'blob:'],
+}
+
+export function createBaseHeaders(publicUrl: string): RequestHandler {
+  return helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: BASE_DIRECTIVES },
+    strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+  })
+}
+
+/** The dashboard scans pairing codes with the camera, and previews website items in frames. */
+export function createDashboardHeaders(): RequestHandler[] {
+  return createPageHeaders({ frameSrc: ['https:', 'http:'] }, 'camera=(self), display-capture=()')
+}
+
+/** The sender page captures the screen, and signals over plain HTTP to a display on the LAN. */
+export function createSenderHeaders(): RequestHandler[] {
+  return createPageHeaders({ connectSrc: ["'self'", 'http:'] }, 'camera=(), display-capture=(self)')
+}
+
+function createPageHeaders(directives: Directives, permissions: string): RequestHandler[] {
+  return [
+    contentSecurityPolicy({
+      useDefaults: false,
+      directives: { ...PAGE_DIRECTIVES, ...directives },
+    }),
+    (_request, response, next) => {
+      response.setHeader('Permissions-Policy', `${permissions}, geolocation=()`)
+      next()
+    },
+  ]
+}
