@@ -18,8 +18,11 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({ onError: recheckSession }),
     mutationCache: new MutationCache({
       onError: recheckSession,
-      // Resources are interdependent and only mounted queries refetch, so every write invalidates all.
-      onSuccess: () => void queryClient.invalidateQueries(),
+      // Resources are interdependent, so a write refetches the mounted queries and drops the rest.
+      onSuccess: () => {
+        queryClient.removeQueries({ type: 'inactive' })
+        void queryClient.invalidateQueries()
+      },
     }),
     // networkMode 'always' makes an offline request fail visibly instead of pausing.
     defaultOptions: {

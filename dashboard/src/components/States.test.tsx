@@ -4,7 +4,7 @@ import { expect, test } from 'vitest'
 import { QueryBoundary } from '.'
 
 function renderQuery(data?: string, error?: Error) {
-  const query = { data, error, isError: Boolean(error) }
+  const query = { data, error, errorUpdateCount: error ? 1 : 0 }
   render(<QueryBoundary query={query}>{(name) => <p>{name}</p>}</QueryBoundary>)
 }
 

@@ -1,7 +1,7 @@
 import clsx from 'clsx'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { CircleAlert, RotateCw, SearchX, WifiOff, type LucideIcon } from 'lucide-react'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { getErrorMessage, hasErrorStatus, isConnectionError } from '../api/errors'
 import { Button } from './Button'
 import styles from './States.module.css'
@@ -44,13 +44,13 @@ export function LoadingState({ rowCount = 5 }: { rowCount?: number }): ReactElem
   )
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
+interface ErrorStateProps {
   error: unknown
+  isRetrying?: boolean
   onRetry: () => void
-}): ReactElement {
+}
+
+export function ErrorState({ error, isRetrying, onRetry }: ErrorStateProps): ReactElement {
   if (hasErrorStatus(error, 404)) {
     const description = 'It may have been removed, or the address may be wrong.'
     return <EmptyState icon={SearchX} title="We couldn’t find that" description={description} />
@@ -63,7 +63,7 @@ export function ErrorState({
       title={isOffline ? 'Can’t reach the server' : 'This didn’t load'}
       description={isOffline ? 'Check your connection. We’ll keep trying.' : getErrorMessage(error)}
       action={
-        <Button icon={RotateCw} onClick={onRetry}>
+        <Button icon={RotateCw} isLoading={isRetrying} onClick={onRetry}>
           Try again
         </Button>
       }
@@ -83,7 +83,19 @@ export function QueryBoundary<Data>({
   skeletonRowCount,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
+  // A refetch without data clears `query.error`; keeping it stops the state from flickering.
+  const [lastError, setLastError] = useState(query.error)
+  if (query.error && query.error !== lastError) setLastError(query.error)
+
   if (query.data !== undefined && !hasErrorStatus(query.error, 404)) return children(query.data)
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  if (lastError && query.errorUpdateCount > 0) {
+    return (
+      <ErrorState
+        error={lastError}
+        isRetrying={query.isFetching}
+        onRetry={() => void query.refetch()}
+      />
+    )
+  }
   return <LoadingState rowCount={skeletonRowCount} />
 }

@@ -26,3 +26,7 @@ export function formatDuration(durationSec: number): string {
   if (minutes > 0) return seconds > 0 ? `${minutes} min ${seconds} s` : `${minutes} min`
   return `${seconds} s`
 }
+
+export function getBrowserTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone
+}
