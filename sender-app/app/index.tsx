@@ -1,0 +1,1 @@
+export { FindRoute as default } from '../src/discovery/FindRoute'

@@ -1,0 +1,1 @@
+export { NameRoute as default } from '../src/discovery/NameRoute'

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react'
+
+const TICK_INTERVAL_MS = 1000
+
+export function useNow(): number {
+  const [nowMs, setNowMs] = useState(Date.now)
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS)
+    return () => clearInterval(timer)
+  }, [])
+  return nowMs
+}
