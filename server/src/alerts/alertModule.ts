@@ -33,7 +33,7 @@ export interface AlertModule extends ServerModule {
 
 export function createAlertModule(context: ServerContext): AlertModule {
   const { database, clock, logger } = context
-  const capParser = createCapParser()
+  const capParser = createCapParser(logger)
   const feedPoller = createFeedPoller(context, capParser)
   const timers: NodeJS.Timeout[] = []
 

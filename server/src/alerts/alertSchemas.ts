@@ -77,7 +77,11 @@ export const manualAlertSchema = z
     ...alertMessageSchema.shape,
     target: alertTargetSchema.describe('For an alert sender, `all` means all of their locations.'),
     isExercise: z.boolean().default(false),
-    idempotencyKey: idSchema.optional().describe('A repeated key returns the first alert.'),
+    idempotencyKey: z
+      .string()
+      .max(100)
+      .optional()
+      .describe('Repeating a request with the same key and body returns the first alert.'),
   })
   .meta({ id: 'ManualAlert' })
 

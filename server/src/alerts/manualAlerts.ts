@@ -9,6 +9,7 @@ import {
   createNotFoundError,
 } from '../platform/errors.js'
 import type { OrganizationUser } from '../platform/principals.js'
+import { hashToken } from '../platform/tokens.js'
 import { publishAlertChanges } from './alertPublisher.js'
 import { endAlert, findAlertByProviderRef, insertAlert } from './alertRepository.js'
 import type { AlertTarget, ManualAlert } from './alertSchemas.js'
@@ -57,7 +58,7 @@ export function sendManualAlert(
   const { database, clock, auditLog } = context
   const { organizationId } = user
   const { idempotencyKey = randomUUID(), durationMinutes, ...content } = input
-  const providerRef = `manual:${user.id}:${idempotencyKey}`
+  const providerRef = hashToken(JSON.stringify([user.id, idempotencyKey, input]))
   const existingAlert = findAlertByProviderRef(database, organizationId, providerRef)
   if (existingAlert) return existingAlert
 

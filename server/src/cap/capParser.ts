@@ -1,11 +1,12 @@
 import { extname } from 'node:path'
 import { Piscina } from 'piscina'
+import type { Logger } from '../platform/logger.js'
 import type { CapParseResult } from './capTypes.js'
 import { parseCapDocument } from './parseCapDocument.js'
 import type { CapSource } from './parseCapDocument.js'
 
 // Nearly every real message is smaller, and parses in less time than a worker needs to start.
-const MAX_INLINE_SIZE_BYTES = 64 * 1024
+const MAX_INLINE_SIZE_BYTES = 256 * 1024
 const WORKER_TIMEOUT_MS = 20_000
 const WORKER_IDLE_TIMEOUT_MS = 120_000
 const MAX_WORKER_COUNT = 2
@@ -16,25 +17,39 @@ export interface CapParser {
 }
 
 /** Parses large bodies on a worker thread, so that they cannot delay other alerts. */
-export function createCapParser(): CapParser {
-  const extension = extname(import.meta.url)
+export function createCapParser(logger: Logger): CapParser {
   let pool: Piscina<CapSource, CapParseResult> | undefined
 
   return {
-    async parse(source) {
-      if (source.body.length <= MAX_INLINE_SIZE_BYTES) return parseCapDocument(source)
-      pool ??= new Piscina({
-        filename: new URL(`./capWorker${extension}`, import.meta.url).href,
-        execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
-        minThreads: 0,
-        maxThreads: MAX_WORKER_COUNT,
-        idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-      })
+    async parse({ body, contentType }) {
+      if (body.length <= MAX_INLINE_SIZE_BYTES) return parseCapDocument({ body, contentType })
+      pool ??= createPool().on('error', (error) =>
+        logger.error({ err: error }, 'CAP worker failed'),
+      )
       // A timeout rejects, so the provider gets a 5xx and retries: the cause may be load.
-      return pool.run(source, { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) })
+      return pool.run({ body, contentType }, { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) })
     },
     async close() {
       await pool?.destroy()
     },
   }
+}
+
+function createPool(): Piscina<CapSource, CapParseResult> {
+  const extension = extname(import.meta.url)
+  // On Node 20, `--import tsx` registers its hooks on the main thread only.
+  const execArgv =
+    extension === '.ts'
+      ? [
+          '--import',
+          `data:text/javascript,import { register } from '${import.meta.resolve('tsx/esm/api')}'; register()`,
+        ]
+      : []
+  return new Piscina({
+    filename: new URL(`./capWorker${extension}`, import.meta.url).href,
+    execArgv,
+    minThreads: 0,
+    maxThreads: MAX_WORKER_COUNT,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+  })
 }
