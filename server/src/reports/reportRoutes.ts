@@ -17,6 +17,7 @@ import {
   logUploadSchema,
   mirrorSessionPageSchema,
   reportUploadSchema,
+  uploadReceiptSchema,
 } from './reportSchemas.js'
 import { storeReports, type AlertDeliveryRecorder } from './storeReports.js'
 
@@ -29,10 +30,15 @@ export function createReportRoutes(
   const { database, clock, writeBatcher } = context
 
   /** The display can be removed between its authentication and the batch's commit. */
-  function enqueueUpload(displayId: string, write: () => void): Promise<void> {
+  function enqueueUpload(
+    displayId: string,
+    itemCount: number,
+    write: () => void,
+  ): Promise<{ acceptedCount: number }> {
     return writeBatcher.enqueue(() => {
       if (!isDisplayPaired(database, displayId)) throw createCredentialError()
       write()
+      return { acceptedCount: itemCount }
     })
   }
 
@@ -46,8 +52,9 @@ export function createReportRoutes(
       access: 'display',
       body: reportUploadSchema,
       bodyLimitBytes: UPLOAD_LIMIT_BYTES,
+      response: uploadReceiptSchema,
       handle: ({ display, body }) =>
-        enqueueUpload(display.id, () =>
+        enqueueUpload(display.id, body.reports.length, () =>
           storeReports(database, clock.now(), recorder, display, body.reports),
         ),
     }),
@@ -59,8 +66,9 @@ export function createReportRoutes(
       access: 'display',
       body: logUploadSchema,
       bodyLimitBytes: UPLOAD_LIMIT_BYTES,
+      response: uploadReceiptSchema,
       handle: ({ display, body }) =>
-        enqueueUpload(display.id, () => {
+        enqueueUpload(display.id, body.entries.length, () => {
           const newEntries = body.entries
             .map((entry): NewLogEntry => ({ ...entry, source: 'log', detail: null }))
             .filter((entry) => !hasLogEntry(database, display.id, entry))

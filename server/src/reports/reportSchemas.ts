@@ -69,6 +69,11 @@ export const logUploadSchema = z
   .object({ entries: z.array(logEntrySchema).max(MAX_LOG_ENTRY_COUNT) })
   .meta({ id: 'LogUpload' })
 
+export const uploadReceiptSchema = z.object({ acceptedCount: z.number().int() }).meta({
+  id: 'UploadReceipt',
+  description: 'Counts repeated items too. It tells this reply apart from a captive portal’s.',
+})
+
 const displayLogEntrySchema = z
   .object({
     id: z.number().int(),
