@@ -76,6 +76,10 @@
   line-height: 0;
 }
 
+.line {
+  overflow-wrap: anywhere;
+}
+
 .clickable {
   cursor: pointer;
 }
@@ -164,6 +168,10 @@
 
   .table .actions {
     margin-left: auto;
+  }
+
+  .line {
+    flex-basis: 100%;
   }
 
   .labelled::before {

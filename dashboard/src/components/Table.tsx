@@ -14,7 +14,7 @@ export interface Column<Item> {
   /** `selection` is a leading checkbox; `actions` is right-aligned and has a hidden header. */
   kind?: 'selection' | 'actions'
   /** On a phone the first data cell is a title, and the others follow it on wrapped lines. */
-  narrowLayout?: 'hidden' | 'labelled'
+  narrowLayout?: 'hidden' | 'labelled' | 'line'
 }
 
 export interface Sort {
