@@ -1,10 +1,15 @@
 import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
-import { createElement } from 'react'
-import { Gallery } from './gallery/Gallery'
+import { createRoot } from '../src/root/createRoot'
+import { createGallery } from './gallery/Gallery'
 import { createKeyboardRemoteControl } from './keyboardRemoteControl'
+import { createPreviewServices } from './previewServices'
 import { readPreviewSettings } from './previewSettings'
 
-const { galleryEntryId } = readPreviewSettings()
-createKeyboardRemoteControl()
-registerRootComponent(() => createElement(Gallery, { entryId: galleryEntryId ?? '' }))
+const settings = readPreviewSettings()
+
+registerRootComponent(
+  settings.galleryEntryId === null
+    ? createRoot(createPreviewServices(settings))
+    : createGallery(settings.galleryEntryId, createKeyboardRemoteControl()),
+)

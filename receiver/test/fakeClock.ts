@@ -1,4 +1,4 @@
-import { createClock } from '@sinonjs/fake-timers'
+import { createClock, type NodeClock } from '@sinonjs/fake-timers'
 import type { Clock } from '../src/clock/clock'
 import type { DeviceClock } from '../src/platform/deviceClock'
 import { createEventEmitter } from '../src/platform/eventEmitter'
@@ -17,7 +17,7 @@ export interface FakeClock extends Clock, DeviceClock {
 
 /** Replaces no global, so real sockets keep working beside it. */
 export function createFakeClock(startTimeMs = TEST_START_TIME_MS): FakeClock {
-  const timers = createClock(0)
+  const timers = createClock(0) as NodeClock
   const adjustments = createEventEmitter<void>()
   const cancellations = new Set<() => void>()
   let offsetMs = startTimeMs

@@ -1,14 +1,26 @@
 import { spacing, tvColors } from '@hallbeam/theme'
-import type { ReactElement } from 'react'
+import type { ComponentType, ReactElement } from 'react'
 import { ScrollView, StyleSheet, Text, View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Canvas } from '../../src/components/Canvas'
+import { RemoteControlContext } from '../../src/components/focus'
 import { useAreFontsSettled } from '../../src/components/fonts'
 import { textStyles } from '../../src/components/textStyles'
+import type { RemoteControl } from '../../src/platform/remoteControl'
 import { galleryEntries } from './galleryEntries'
 
 /** Draws one entry, or the list of entries when `entryId` names none. */
-export function Gallery({ entryId }: { entryId: string }): ReactElement | null {
+export function createGallery(entryId: string, remoteControl: RemoteControl): ComponentType {
+  return function GalleryRoot() {
+    return (
+      <RemoteControlContext value={remoteControl}>
+        <Gallery entryId={entryId} />
+      </RemoteControlContext>
+    )
+  }
+}
+
+function Gallery({ entryId }: { entryId: string }): ReactElement | null {
   const entry = galleryEntries.find(({ id }) => id === entryId)
   if (!useAreFontsSettled()) return null
   if (!entry) return <GalleryList />

@@ -22,11 +22,7 @@ export type NotifierMessage =
       respond(response: Schemas['WhipResponse']): void
     }
 
-export interface DisplayStateMessage {
-  status: 'idle' | 'mirroring' | 'alerting' | 'blocked'
-  nowPlaying: string | null
-  presenterName: string | null
-}
+export type DisplayStateMessage = Schemas['DisplayStateEvent']
 
 /** The realtime channel between the server and this display. */
 export interface Notifier {

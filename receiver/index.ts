@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { randomUUID } from 'expo-crypto'
+import { createExpoAlertPlatform } from './src/platform/alerts/expoAlertPlatform'
+import { readAndroidDeviceInfo } from './src/platform/androidDeviceInfo'
+import {
+  androidKiosk,
+  androidRemoteControl,
+  getElapsedRealtimeMs,
+} from './src/platform/androidKiosk'
+import { createAndroidNetworkMonitor } from './src/platform/androidNetworkMonitor'
+import { androidSecureStore } from './src/platform/androidSecureStore'
+import { createDeviceClock } from './src/platform/deviceClock'
+import { appForegroundState } from './src/platform/foregroundState'
+import { createMirroringPlatform } from './src/platform/mirroring/createMirroringPlatform'
+import { createExpoSignagePlatform } from './src/platform/signage/expoSignagePlatform'
+import { createSocketNotifier } from './src/platform/socketNotifier'
+import { createRoot } from './src/root/createRoot'
+import { createServerSubscriptionStatus } from './src/subscription/subscriptionStatus'
+
+const deviceClock = createDeviceClock(getElapsedRealtimeMs)
+
+registerRootComponent(
+  createRoot({
+    deviceInfo: readAndroidDeviceInfo(),
+    deviceClock,
+    keyValueStore: AsyncStorage,
+    secureStore: androidSecureStore,
+    fetch: (request) => fetch(request),
+    notifier: createSocketNotifier(deviceClock),
+    createSubscriptionStatus: createServerSubscriptionStatus,
+    kiosk: androidKiosk,
+    remoteControl: androidRemoteControl,
+    networkMonitor: createAndroidNetworkMonitor(),
+    foregroundState: appForegroundState,
+    createUuid: randomUUID,
+    alerts: createExpoAlertPlatform(),
+    mirroring: createMirroringPlatform(),
+    signage: createExpoSignagePlatform(),
+  }),
+)
