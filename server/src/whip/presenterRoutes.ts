@@ -1,3 +1,4 @@
+import type { ConnectableDisplay } from '../displays/connectionName.js'
 import { getClientAddress } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { createRateLimit } from '../platform/rateLimit.js'
@@ -13,8 +14,6 @@ import { getDisplayByConnectionName } from './whipRelay.js'
 
 /** A whole class may look up the same display from one address. */
 export const LOOKUPS_PER_MINUTE = 300
-
-type Display = ReturnType<typeof getDisplayByConnectionName>
 
 export function createPresenterRoutes(context: ServerContext): Route[] {
   const { displayGateway, settings } = context
@@ -52,7 +51,11 @@ export function createPresenterRoutes(context: ServerContext): Route[] {
   ]
 }
 
-function getAvailability({ status, mirroringMode, allowTakeover }: Display): DisplayAvailability {
+function getAvailability({
+  status,
+  mirroringMode,
+  allowTakeover,
+}: ConnectableDisplay): DisplayAvailability {
   if (status === 'alerting' || status === 'blocked' || mirroringMode === 'disabled') {
     return 'unavailable'
   }

@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express'
-import { findDisplayByConnectionName } from '../displays/connectionName.js'
+import { findDisplayByConnectionName, type ConnectableDisplay } from '../displays/connectionName.js'
 import { getClientAddress } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { ApiError } from '../platform/errors.js'
@@ -26,7 +26,7 @@ interface RelayInput {
 export function getDisplayByConnectionName(
   { database, clock }: ServerContext,
   connectionName: string,
-): NonNullable<ReturnType<typeof findDisplayByConnectionName>> {
+): ConnectableDisplay {
   const display = findDisplayByConnectionName(database, clock.now(), connectionName)
   if (!display) throw new ApiError(404, 'display_not_found', 'No display has this connection name.')
   return display
