@@ -5,6 +5,7 @@ import type { OffsetClock } from './offsetClock.js'
 import { findDemoOrganizationId, seedAccounts } from './seedAccounts.js'
 import { seedAlerts } from './seedAlerts.js'
 import { seedDisplays, storeSampleHeartbeats } from './seedDisplays.js'
+import { seedSignage } from './seedSignage.js'
 
 interface DevModuleOptions {
   clock: OffsetClock
@@ -18,7 +19,7 @@ export function createDevModule(context: ServerContext, options: DevModuleOption
   async function seedDatabase(): Promise<void> {
     const administrator = await seedAccounts(context)
     if (!options.hasDemoContent) return
-    seedDisplays(context, administrator, {})
+    seedDisplays(context, administrator, await seedSignage(context, administrator))
     seedAlerts(context, administrator.organizationId)
   }
 
