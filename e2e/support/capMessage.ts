@@ -45,7 +45,13 @@ export function createCapXml(message: CapMessage): string {
 
 /** Posts a CAP message to the demo organization's webhook, as its provider would. */
 export async function postCapMessage(serverUrl: string, message: CapMessage = {}): Promise<void> {
-  const { webhookUrl, token } = await getAlertProvider(serverUrl)
+  await postToWebhook(await getAlertProvider(serverUrl), message)
+}
+
+export async function postToWebhook(
+  { webhookUrl, token }: { webhookUrl: string; token: string },
+  message: CapMessage = {},
+): Promise<void> {
   const response = await fetch(webhookUrl, {
     method: 'POST',
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/cap+xml' },

@@ -8,13 +8,17 @@ import { getBuildDirectory, SERVER_DIRECTORY } from './paths'
 import { waitUntil } from './waitUntil'
 
 const ENTRY_ARGUMENTS = {
-  memory: ['dev/main.ts', '--memory'],
-  dev: ['dev/main.ts'],
-  production: ['src/main.ts'],
+  memory: ['--import', 'tsx', 'dev/main.ts', '--memory'],
+  dev: ['--import', 'tsx', 'dev/main.ts'],
+  production: ['--import', 'tsx', 'src/main.ts'],
+  built: ['dist/main.js'],
 }
 
 export interface ServerOptions {
-  /** `memory` and `dev` have the demo organization and the /dev routes; only `dev` persists. */
+  /**
+   * `memory` and `dev` have the demo organization and the /dev routes; `memory` keeps no data.
+   * `built` is `production` as compiled by `npm run build`.
+   */
   entry?: keyof typeof ENTRY_ARGUMENTS
   port?: number
   environment?: Record<string, string>
@@ -59,7 +63,7 @@ export async function startServerProcess(options: ServerOptions = {}): Promise<S
   }
 
   async function start(): Promise<void> {
-    const nodeArguments = ['--import', 'tsx', ...ENTRY_ARGUMENTS[options.entry ?? 'memory']]
+    const nodeArguments = ENTRY_ARGUMENTS[options.entry ?? 'memory']
     child = spawn(process.execPath, nodeArguments, { cwd: SERVER_DIRECTORY, env: environment })
     child.stdout?.on('data', (chunk) => (output += chunk))
     child.stderr?.on('data', (chunk) => (output += chunk))
