@@ -56,7 +56,11 @@ export function TemplateSlide({ ImageView, onReady, ...props }: TemplateSlidePro
   }
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+    <View
+      testID="template-slide"
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
       {layout && (
         <ImageTrackerContext value={{ ImageView, handleSettled }}>
           <SignageTemplate

@@ -44,6 +44,8 @@ export function createPlaylistPlayer({
   const store = createStore<PlaybackState>(() => INITIAL_PLAYBACK_STATE)
   const timers = createPausableTimers<TimerName>(clock)
   const cursor = createPlaylistCursor()
+  /** An item that loads and then fails would otherwise flash on and off without a pause. */
+  const retryTimesMs = new Map<string, number>()
   let lastSlotKey = INITIAL_PLAYBACK_STATE.current.key
   let videoPositionMs = 0
   let isVideoEndDistant = true
@@ -80,7 +82,9 @@ export function createPlaylistPlayer({
   function prepareNextSlot(): void {
     for (let item = cursor.getCandidate(); item; item = cursor.getCandidate()) {
       const mediaId = getItemMediaId(item)
-      if (!isItemSupported(item)) {
+      if ((retryTimesMs.get(item.id) ?? 0) > clock.getMonotonicMs()) {
+        cursor.skipCandidate()
+      } else if (!isItemSupported(item)) {
         skipCandidate(item, 'This item needs a newer version of the app')
       } else if (mediaId && !isMediaStored(mediaId)) {
         if (timers.has('downloadGrace')) return
@@ -142,6 +146,7 @@ export function createPlaylistPlayer({
       store.setState({ next: null })
       skipCandidate(next.item, reason)
     } else if (current.item && slotKey === current.key) {
+      retryTimesMs.set(current.item.id, clock.getMonotonicMs() + RETRY_DELAY_MS)
       // A failed view may be blank, so it is cut and not faded.
       endCurrentItem()
       if (next && !timers.has('load')) showNextSlot(next, null)
@@ -181,6 +186,7 @@ export function createPlaylistPlayer({
     },
     setPlaylist(playlist) {
       cursor.setPlaylist(playlist)
+      retryTimesMs.clear()
       timers.start('downloadGrace', DOWNLOAD_GRACE_MS, updatePlayback)
       restartSearch()
     },
