@@ -3,9 +3,9 @@ import type { Core } from '../root/core'
 import type { ReadonlyStore } from '../root/featureContext'
 import type { FeatureStatus } from '../root/featureStatus'
 import type { SubscriptionMonitor } from '../subscription/subscriptionMonitor'
-import { createReportUploadTask } from '../telemetry/reportUploadTask'
+import { createReportUploadTask, receiptGuard } from '../telemetry/reportUploadTask'
 import { createDeviceApi } from './deviceApi'
-import { createHeartbeatTask } from './heartbeatTask'
+import { createHeartbeatTask, HEARTBEAT_INTERVAL_MS } from './heartbeatTask'
 import { startStateReporting } from './stateReporting'
 import { createSyncTask, SYNC_POLL_INTERVAL_MS } from './syncTask'
 
@@ -51,7 +51,10 @@ export function openServerConnection(
       message,
     }))
     try {
-      await api.request((client) => client.POST('/display/logs', { body: { entries } }))
+      await api.request(
+        (client) => client.POST('/display/logs', { body: { entries } }),
+        receiptGuard,
+      )
       log.info(`Sent ${entries.length} log entries`)
       return true
     } catch (error) {
@@ -61,7 +64,8 @@ export function openServerConnection(
   }
 
   function catchUpAfterOutage(): void {
-    void heartbeat.runNow()
+    // A fleet reconnects together, and would otherwise keep beating in the same few seconds.
+    void heartbeat.runNow().then(() => heartbeat.runWithin(Math.random() * HEARTBEAT_INTERVAL_MS))
     reportUpload.scheduleUpload()
     if (subscriptionCheck.hasFailed()) void subscriptionCheck.runNow()
   }

@@ -1,4 +1,5 @@
 import { ApiError, getRetryDelayMs, UNEXPECTED_RESPONSE_CODE } from '@hallbeam/api-client'
+import { z } from 'zod'
 import { createRecurringTask, type RecurringTask } from '../clock/recurringTask'
 import type { Core } from '../root/core'
 import type { DeviceApi } from '../sync/deviceApi'
@@ -8,6 +9,9 @@ const RETRY_POLICY = { initialDelayMs: 4000, maximumDelayMs: 60_000 }
 /** Every display reports an alert at the same moment, so uploads are spread over this time. */
 const UPLOAD_SPREAD_MS = 3000
 const REFUSAL_STATUSES = [400, 413]
+
+/** A portal's empty reply must not count as a receipt. */
+export const receiptGuard = z.object({ acceptedCount: z.number() })
 
 /** True if the server would refuse the same body again. */
 function isPermanentRefusal(error: unknown): boolean {
@@ -31,7 +35,10 @@ export function createReportUploadTask(core: Core, api: DeviceApi): ReportUpload
     const reports = reportQueue.listReports().slice(0, batchSize)
     if (reports.length === 0) return null
     try {
-      await api.request((client) => client.POST('/display/status', { body: { reports } }))
+      await api.request(
+        (client) => client.POST('/display/status', { body: { reports } }),
+        receiptGuard,
+      )
     } catch (error) {
       if (!isPermanentRefusal(error)) return getRetryDelayMs(RETRY_POLICY, failureCount++)
       // Halving isolates the refused report, which would otherwise block the queue for ever.
