@@ -11,7 +11,7 @@ export async function startSenderPageGallery(): Promise<LocalSite> {
   await build({
     root: join(REPOSITORY_DIRECTORY, 'sender-web/dev'),
     configFile: false,
-    logLevel: 'warn',
+    logLevel: 'error',
     build: { outDir: outputDirectory, emptyOutDir: true },
   })
   return startLocalSite(sirv(outputDirectory))

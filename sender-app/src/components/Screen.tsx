@@ -35,7 +35,13 @@ export function Screen({ heading, children, actions, ...topBar }: ScreenProps): 
   return (
     <View style={[styles.fill, { backgroundColor: palette.backgroundWarm }]}>
       <Svg style={StyleSheet.absoluteFill} width={width} height={height}>
-        <Ellipse cx={width * 0.95} cy={0} rx={width * 0.5} ry={height * 0.3} fill={palette.oval} />
+        <Ellipse
+          cx={width * 0.95}
+          cy={0}
+          rx={width * 0.55}
+          ry={Math.min(width * 0.46, height * 0.55)}
+          fill={palette.oval}
+        />
       </Svg>
       {/* Edge-to-edge Android does not resize for the keyboard; iOS insets the ScrollView itself. */}
       <KeyboardAvoidingView

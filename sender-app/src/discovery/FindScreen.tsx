@@ -29,7 +29,7 @@ export function FindScreen(props: FindScreenProps): ReactElement {
       onOpenSettings={props.onOpenSettings}
       heading={
         <>
-          <Heading title="Choose a display" message="Pick the name that the display is showing." />
+          <Heading title="Choose a display" message="Look for its name on the big screen." />
           <Button icon="maximize" label="Scan its QR code" onPress={props.onScan} />
           <Button
             variant="secondary"

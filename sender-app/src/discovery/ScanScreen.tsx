@@ -13,7 +13,7 @@ const CORNER_MARKS_PATH =
 const VIEWFINDER_WORDING = {
   scanning: {
     title: 'Scan the QR code',
-    message: 'Can’t see one? Press OK on the display’s remote.',
+    message: 'Can’t see one? Press OK on the remote.',
   },
   foreign: {
     title: 'That’s another QR code',

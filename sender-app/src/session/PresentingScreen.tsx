@@ -35,7 +35,7 @@ export function PresentingScreen(props: PresentingScreenProps): ReactElement {
             label={isPaused ? 'Resume' : 'Pause'}
             onPress={() => props.onPauseChange(!isPaused)}
           />
-          <Button icon="square" label="Stop sharing" onPress={props.onStop} />
+          <Button icon="stop-circle" label="Stop sharing" onPress={props.onStop} />
         </>
       }
     >

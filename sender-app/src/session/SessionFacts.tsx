@@ -8,18 +8,29 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../components/AppText'
 import { Card } from '../components/Card'
+import { usePalette } from '../theme/usePalette'
 import { useNow } from './useNow'
 
 export function SessionFacts({ presentation }: { presentation: Presentation }): ReactElement {
   const { startedAtMs, quality, isReconnecting, code } = presentation
   const qualityLabel = getQualityLabel(quality, isReconnecting)
+  const { border } = usePalette()
   const nowMs = useNow()
   return (
     <Card>
       <View style={styles.facts}>
         <Fact label="Time" value={formatElapsedTime(nowMs - startedAtMs)} />
         <Fact label="Connection" value={qualityLabel.text} color={qualityLabel.tone} />
-        <Fact label="Next person’s code" value={code} spokenValue={[...code].join(' ')} />
+      </View>
+      <View
+        accessible
+        aria-label={`Next person’s code: ${[...code].join(' ')}`}
+        style={[styles.codeRow, { borderColor: border }]}
+      >
+        <AppText color="textSecondary">Next person’s code</AppText>
+        <AppText variant="figure" color="accent" style={styles.code}>
+          {code}
+        </AppText>
       </View>
     </Card>
   )
@@ -28,13 +39,12 @@ export function SessionFacts({ presentation }: { presentation: Presentation }): 
 interface FactProps {
   label: string
   value: string
-  spokenValue?: string
   color?: keyof Palette
 }
 
-function Fact({ label, value, spokenValue = value, color }: FactProps): ReactElement {
+function Fact({ label, value, color }: FactProps): ReactElement {
   return (
-    <View accessible aria-label={`${label}: ${spokenValue}`}>
+    <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -46,10 +56,16 @@ function Fact({ label, value, spokenValue = value, color }: FactProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: { flexGrow: 1, alignItems: 'center' },
+  codeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
   },
+  code: { letterSpacing: 4 },
 })

@@ -4,15 +4,16 @@ import { Card } from '../components/Card'
 import { Heading } from '../components/Heading'
 import { ListRow } from '../components/ListRow'
 import { Screen } from '../components/Screen'
+import { BeamIllustration } from './BeamIllustration'
 
 export function WelcomeScreen({ onContinue }: { onContinue(): void }): ReactElement {
   return (
     <Screen
       heading={
-        <Heading
-          title="Your screen, on the big screen"
-          message="Present on any Hallbeam display. No cable, and no account."
-        />
+        <>
+          <BeamIllustration />
+          <Heading title="Show the room" message="Present without a cable or an account." />
+        </>
       }
       actions={<Button label="Continue" onPress={onContinue} />}
     >
@@ -20,18 +21,18 @@ export function WelcomeScreen({ onContinue }: { onContinue(): void }): ReactElem
         <ListRow
           icon="wifi"
           title="Local network"
-          detail="Allow it, so Hallbeam can find the displays near you and reach them directly."
+          detail="Allow it, so Hallbeam can find and reach the displays near you."
         />
         <ListRow
           icon="cast"
           title="Screen capture"
-          detail="You’re asked each time you share. The picture is encrypted and never recorded."
+          detail="You’re asked each time. It’s encrypted, and never recorded."
           hasDivider
         />
         <ListRow
           icon="volume-x"
           title="Picture only"
-          detail="Sound from this device isn’t shared. For a video with sound, use a computer."
+          detail="This device’s sound isn’t shared. For sound, use a computer."
           hasDivider
         />
       </Card>

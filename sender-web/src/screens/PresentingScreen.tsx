@@ -8,7 +8,7 @@ import {
   type Sender,
   type TakeoverRequest,
 } from '@hallbeam/mirror-protocol/sender'
-import { AppWindow, Pause, Play, ScreenShareOff, Volume2, WifiLow } from 'lucide-react'
+import { AppWindow, Pause, Play, ScreenShareOff, Volume2, Wifi } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { Button, ButtonRow } from '../components/Button'
 import { Card, Footnote } from '../components/Card'
@@ -68,7 +68,7 @@ function renderFootnote({ presentation, controls }: PresentingScreenProps): Reac
   if (presentation.quality?.level === 'poor') {
     return (
       <Footnote>
-        <WifiLow size={14} />
+        <Wifi size={14} />
         {POOR_QUALITY_ADVICE}
       </Footnote>
     )

@@ -15,7 +15,7 @@ export interface EncoderSettings {
 
 export const ENCODER_SETTINGS: Record<ContentMode, EncoderSettings> = {
   text: { contentHint: 'detail', degradationPreference: 'maintain-resolution', frameRate: 30 },
-  video: { contentHint: 'motion', degradationPreference: 'balanced', frameRate: 30 },
+  video: { contentHint: 'motion', degradationPreference: 'maintain-resolution', frameRate: 30 },
 }
 
 /** Voice processing would damage music and add delay. The sound plays on the display only. */
