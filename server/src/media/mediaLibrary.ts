@@ -46,7 +46,7 @@ export function createMediaLibrary(
   removeFromPlaylists: (user: OrganizationUser, mediaId: string) => void,
 ): MediaLibrary {
   const { database, clock, settings, auditLog } = context
-  const processor = createMediaProcessor()
+  const processor = createMediaProcessor(context.logger)
   const capacity = createUploadCapacity(context)
   const storage = createMediaStorage(settings.mediaDirectory, (mediaId) =>
     repository.hasMediaAsset(database, mediaId),

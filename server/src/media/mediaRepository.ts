@@ -1,8 +1,8 @@
+import { foldText } from '../displays/sortKeys.js'
 import { toIsoTime } from '../platform/clock.js'
 import { getRequiredRow, getStatement, type Database } from '../platform/database.js'
 import { createNotFoundError } from '../platform/errors.js'
 import { getPageBounds, type Page } from '../platform/schemas.js'
-import { toSearchText } from './searchText.js'
 import type { MediaAsset, MediaLibraryEntry, MediaQuery, MediaUsage } from './mediaSchemas.js'
 import type { MediaProperties } from './processing/mediaWorker.js'
 
@@ -46,7 +46,7 @@ export function insertMediaAsset(database: Database, asset: NewAsset): void {
        checksum, width, height, duration_ms, has_thumbnail, created_at)
      VALUES (:id, :organizationId, :fileName, :searchText, :kind, :mime, :sizeBytes,
        :checksum, :width, :height, :durationMs, :kind = 'image', :createdAt)`,
-  ).run({ ...asset, searchText: toSearchText(asset.fileName) })
+  ).run({ ...asset, searchText: foldText(asset.fileName) })
 }
 
 export function hasMediaAsset(database: Database, mediaId: string): boolean {
@@ -118,7 +118,7 @@ export function listLibraryEntries(
 ): Page<MediaLibraryEntry> {
   const filter = {
     organizationId,
-    search: toSearchText(query.search),
+    search: foldText(query.search),
     kind: query.kind ?? null,
     isUsed: query.usage ? Number(query.usage === 'used') : null,
   }
@@ -151,7 +151,7 @@ export function getUsedBytes(database: Database, organizationId: string): number
 export function updateFileName(database: Database, mediaId: string, fileName: string): void {
   getStatement(database, 'UPDATE media_assets SET file_name = ?, search_text = ? WHERE id = ?').run(
     fileName,
-    toSearchText(fileName),
+    foldText(fileName),
     mediaId,
   )
 }

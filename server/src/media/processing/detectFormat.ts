@@ -4,6 +4,9 @@ import { MediaRefusal } from './mediaRefusal.js'
 
 export const EXPORT_VIDEO_ADVICE = 'Export it as an MP4 with H.264 video, then upload that.'
 
+export const AUDIO_ONLY_MESSAGE =
+  'This file has sound but no picture. Upload an image or a video instead.'
+
 export interface MediaFormat {
   kind: 'image' | 'video'
   mime: string
@@ -49,7 +52,7 @@ function describeUnsupportedFormat(
     return `Displays can’t show ${formatName} images. Save it as a JPEG or PNG, then upload that.`
   }
   if (detected?.mime.startsWith('audio/')) {
-    return 'This file has sound but no picture. Upload an image or a video instead.'
+    return AUDIO_ONLY_MESSAGE
   }
   if (hasExtension(SLIDE_EXTENSIONS)) {
     return 'Displays can’t open presentations. Export the slides as PNG images or as an MP4 video, then upload those.'

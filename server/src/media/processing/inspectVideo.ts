@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises'
 import mediaInfoFactory, { type Track, type VideoTrack } from 'mediainfo.js'
-import { EXPORT_VIDEO_ADVICE } from './detectFormat.js'
+import { AUDIO_ONLY_MESSAGE, EXPORT_VIDEO_ADVICE } from './detectFormat.js'
 import { createDamagedFileRefusal, MediaRefusal } from './mediaRefusal.js'
 
 const MAX_LONG_SIDE_PX = 4096
@@ -61,10 +61,7 @@ export async function inspectVideo(inputPath: string): Promise<VideoProperties> 
   const video = tracks.find((track) => track['@type'] === 'Video')
 
   if (!video && tracks.some((track) => track['@type'] === 'Audio')) {
-    throw new MediaRefusal(
-      'unsupported_media',
-      'This file has sound but no picture. Upload an image or a video instead.',
-    )
+    throw new MediaRefusal('unsupported_media', AUDIO_ONLY_MESSAGE)
   }
   if (!video?.Width || !video.Height || general?.extra?.IsTruncated === 'Yes') {
     throw createDamagedFileRefusal('video')

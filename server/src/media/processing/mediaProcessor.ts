@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { Piscina } from 'piscina'
 import { ApiError } from '../../platform/errors.js'
+import type { Logger } from '../../platform/logger.js'
 import { createDiskFullError } from '../uploadCapacity.js'
 import type { MediaProperties, ProcessingResult, ProcessingTask } from './mediaWorker.js'
 
@@ -18,18 +19,18 @@ export interface MediaProcessor {
 }
 
 /** Decodes and hashes uploads in worker threads, so that they never delay an alert. */
-export function createMediaProcessor(): MediaProcessor {
+export function createMediaProcessor(logger: Logger): MediaProcessor {
   let pool: Piscina<ProcessingTask, ProcessingResult> | undefined
 
   return {
     async processUpload(task) {
-      pool ??= new Piscina({
+      pool ??= new Piscina<ProcessingTask, ProcessingResult>({
         filename: WORKER_URL.href,
         name: 'processUpload',
         minThreads: 0,
         maxThreads: MAX_THREAD_COUNT,
         idleTimeout: THREAD_IDLE_TIMEOUT_MS,
-      })
+      }).on('error', (error) => logger.error({ err: error }, 'Media worker failed'))
       const result = await pool.run(task)
       if (result.outcome === 'processed') return result.properties
       if (result.outcome === 'disk_full') throw createDiskFullError()

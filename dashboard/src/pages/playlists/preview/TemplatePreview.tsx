@@ -8,7 +8,7 @@ import { tvLayout } from '@hallbeam/theme'
 import { QRCodeSVG } from 'qrcode.react'
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react'
 import { useNow } from '../../../hooks/useNow'
-import { useOrganization } from '../../../session/useSession'
+import { useSession } from '../../../session/useSession'
 import { getFileUrl, getThumbnailUrl } from '../../media/mediaApi'
 import { parseWebAddress } from '../items'
 import styles from './Preview.module.css'
@@ -45,7 +45,7 @@ interface TemplatePreviewProps {
 
 /** Draws a template with the TV's own components, at the width of its parent. */
 export function TemplatePreview({ content, isLarge }: TemplatePreviewProps): ReactElement {
-  const { name, accentColor, logoMediaId } = useOrganization()
+  const { name = '', accentColor = null, logoMediaId = null } = useSession().organization ?? {}
   const isTicking = isLarge && content.templateId === 'countdown'
   const nowMs = useNow(isTicking ? COUNTDOWN_INTERVAL_MS : undefined)
   const containerRef = useRef<HTMLDivElement>(null)
