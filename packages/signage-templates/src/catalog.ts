@@ -128,7 +128,7 @@ export function createSampleContent(templateId: TemplateId, nowMs: number): Temp
         templateFields: {
           theme: 'light',
           title: 'Sign up for spring clubs',
-          message: 'Choose up to three by the end of the month.',
+          message: 'Choose up to three by Friday.',
           url: 'https://example.edu/clubs',
         },
       }

@@ -10,8 +10,9 @@ import {
 /** Contrast of a tinted shape against the background: visible, but behind the text. */
 const TINT_CONTRAST = 1.14
 const TINT_RATIO_STEP = 0.02
+const MAXIMUM_TINT_RATIO = 0.5
 /** Below this contrast against the background, the accent cannot outline a shape. */
-const MINIMUM_FILL_CONTRAST = 1.3
+const MINIMUM_FILL_CONTRAST = 1.15
 
 const BASE_COLORS = {
   light: {
@@ -41,12 +42,14 @@ export interface TemplatePalette {
   onFill: string
 }
 
-function createTint(background: string, fill: string): string {
-  for (let ratio = TINT_RATIO_STEP; ratio < 1; ratio += TINT_RATIO_STEP) {
-    const tint = mixColors(background, fill, ratio)
-    if (getContrastRatio(tint, background) >= TINT_CONTRAST) return tint
+/** A pastel of `fill`. It starts from white, because the cream background turns cool hues grey. */
+function createLightTint(fill: string): string {
+  let tint = lightColors.surface
+  for (let ratio = TINT_RATIO_STEP; ratio <= MAXIMUM_TINT_RATIO; ratio += TINT_RATIO_STEP) {
+    tint = mixColors(lightColors.surface, fill, ratio)
+    if (getContrastRatio(tint, BASE_COLORS.light.background) >= TINT_CONTRAST) break
   }
-  return fill
+  return tint
 }
 
 /** Derives a palette that meets WCAG AA from any `accentColor`. */
@@ -58,10 +61,9 @@ export function createTemplatePalette(
   const accent = accentColor ?? tvColors.accent
   const isAccentVisible = getContrastRatio(accent, background) >= MINIMUM_FILL_CONTRAST
   const fill = isAccentVisible ? accent : getReadableColor(accent, background)
-  const tint = createTint(background, fill)
+  // Most colours turn muddy when mixed into the dark green, so its shapes stay green.
+  const tint = theme === 'light' ? createLightTint(fill) : tvColors.ovalInner
   const isTextClearerOnFill = getContrastRatio(text, fill) > getContrastRatio(background, fill)
-  // Mixing in the text colour first keeps a pastel accent from turning garish as it darkens.
-  const mutedAccent = mixColors(accent, text, theme === 'light' ? 0.22 : 0)
 
   return {
     isDark: theme === 'dark',
@@ -71,7 +73,7 @@ export function createTemplatePalette(
     divider: mixColors(tint, text, 0.1),
     text,
     textSecondary: getReadableColor(textSecondary, tint),
-    accentText: getReadableColor(mutedAccent, tint),
+    accentText: getReadableColor(accent, tint),
     fill,
     onFill: getReadableColor(isTextClearerOnFill ? text : background, fill),
   }

@@ -75,7 +75,7 @@ export const alertGalleryEntries: GalleryEntry[] = [
   }),
   createEntry('drill', { isExercise: true }, 0, 2),
   ...[0, 1].map((turnIndex) => createEntry(`paged ${turnIndex + 1}`, PAGED_ALERT, turnIndex)),
-  ...[0, 1, 3].map((turnIndex) =>
+  ...[0, 1, 2].map((turnIndex) =>
     createEntry(`longest ${turnIndex + 1}`, LONGEST_ALERT, turnIndex),
   ),
   createEntry('arabic and english', {

@@ -5,7 +5,7 @@ export const SAMPLE_ALERT: Alert = {
   providerRef: 'reference-1',
   chainId: 'chain-1',
   severity: 'extreme',
-  headline: 'Tornado warning.\nTake shelter now.',
+  headline: 'Tornado warning for East County. Take shelter now.',
   instruction:
     'Move to an interior hallway on the lowest floor. Stay away from windows. Remain there until staff give the all clear.',
   description: '',

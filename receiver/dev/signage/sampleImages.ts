@@ -6,7 +6,7 @@ function createSvgUri(width: number, height: number, body: string): string {
 /** Drawn pictures that stand in for uploads, by media ID. */
 export const SAMPLE_IMAGE_URIS: Record<string, string> = {
   logo: createSvgUri(
-    300,
+    268,
     80,
     `<path d="M8 6h60v38c0 18-16 27-30 32C24 71 8 62 8 44z" fill="#1F3A6E"/>
      <path d="M20 48l18-26 18 26z" fill="#F2B84B"/>

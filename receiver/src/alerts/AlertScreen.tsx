@@ -75,9 +75,10 @@ export function AlertScreen(props: AlertScreenProps): ReactElement {
       <Drift style={[styles.content, { paddingHorizontal, paddingBottom: paddingVertical }]}>
         <Text
           allowFontScaling={false}
+          textBreakStrategy="balanced"
           style={[styles.headline, headlineStyle, getDirectionStyle(alert.headline)]}
         >
-          {alert.headline}
+          {alert.headline.replace(/\s+/g, ' ')}
         </Text>
         <PagedText
           key={alert.id}
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.semibold,
     fontSize: 21,
     lineHeight: 30,
+    textAlign: 'left',
     color: alertColors.text,
   },
   areas: { flex: 1 },

@@ -9,13 +9,13 @@ const BLOCK_GAP = spacing.xs
 /** Android rounds a line height up to whole pixels, so it is set just below one. */
 const SUBPIXEL_MARGIN = 0.01
 const TEXT_STYLES = {
-  instruction: {
+  prominent: {
     fontSize: 27,
     lineHeight: 38,
     color: alertColors.text,
     fontFamily: fontFamilies.medium,
   },
-  description: {
+  regular: {
     fontSize: 21,
     lineHeight: 30,
     color: alertColors.textSecondary,
@@ -25,8 +25,8 @@ const TEXT_STYLES = {
 
 function getBlockStyle(
   block: AlertTextBlock,
-): typeof TEXT_STYLES.description | typeof TEXT_STYLES.instruction {
-  const style = block.isInstruction ? TEXT_STYLES.instruction : TEXT_STYLES.description
+): typeof TEXT_STYLES.regular | typeof TEXT_STYLES.prominent {
+  const style = block.isProminent ? TEXT_STYLES.prominent : TEXT_STYLES.regular
   const pixelCount = PixelRatio.getPixelSizeForLayoutSize(style.lineHeight)
   return { ...style, lineHeight: (pixelCount - SUBPIXEL_MARGIN) / PixelRatio.get() }
 }
@@ -47,7 +47,7 @@ export function PagedText({ blocks, turnIndex, renderFooter }: PagedTextProps): 
     height: blockHeights[index] ?? 0,
     lineHeight: getBlockStyle(block).lineHeight,
     gap: BLOCK_GAP,
-    isInstruction: block.isInstruction,
+    isProminent: block.isProminent,
   }))
   const pages = isMeasured ? paginateBlocks(measuredBlocks, pageHeight) : [{}]
   const pageIndex = turnIndex % pages.length

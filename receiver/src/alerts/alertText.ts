@@ -16,13 +16,14 @@ const HEADLINE_LIMITS = {
   aboveShortText: { height: 140, maximumSize: 54 },
   aboveLongText: { height: 90, maximumSize: 42 },
 }
-const MINIMUM_HEADLINE_SIZE = 26
+const MINIMUM_HEADLINE_SIZE = 30
 /** Longer lists of areas do not fit the footer, and are paged with the text. */
 const MAX_FOOTER_AREAS_LENGTH = 28
 
 export interface AlertTextBlock {
   text: string
-  isInstruction: boolean
+  /** Set larger: the instruction, or a short description that stands alone. */
+  isProminent: boolean
 }
 
 /** Splits `text` wherever its paragraphs change direction, since a run has one alignment. */
@@ -50,9 +51,12 @@ function doAreasFitFooter(alert: Alert): boolean {
 export function listTextBlocks(alert: Alert): AlertTextBlock[] {
   const description = alert.description.trim() === alert.headline.trim() ? '' : alert.description
   const areas = doAreasFitFooter(alert) ? [] : [`Areas: ${alert.areas.join('; ')}`]
+  const isDescriptionProminent =
+    alert.instruction.trim() === '' && description.length < LONG_TEXT_LENGTH
   return [
-    ...splitByDirection(alert.instruction).map((text) => ({ text, isInstruction: true })),
-    ...[...splitByDirection(description), ...areas].map((text) => ({ text, isInstruction: false })),
+    ...splitByDirection(alert.instruction).map((text) => ({ text, isProminent: true })),
+    ...splitByDirection(description).map((text) => ({ text, isProminent: isDescriptionProminent })),
+    ...areas.map((text) => ({ text, isProminent: false })),
   ]
 }
 

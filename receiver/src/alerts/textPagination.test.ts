@@ -3,9 +3,9 @@ import { paginateBlocks, type MeasuredBlock } from './textPagination'
 
 const GAP = 8
 
-function createBlock(lineCount: number, isInstruction = false): MeasuredBlock {
-  const lineHeight = isInstruction ? 40 : 30
-  return { height: lineCount * lineHeight, lineHeight, gap: GAP, isInstruction }
+function createBlock(lineCount: number, isProminent = false): MeasuredBlock {
+  const lineHeight = isProminent ? 40 : 30
+  return { height: lineCount * lineHeight, lineHeight, gap: GAP, isProminent }
 }
 
 test('text that fits takes one page', () => {

@@ -1,4 +1,4 @@
-/** The instruction stays on every page if it leaves room for this many lines of other text. */
+/** Prominent text stays on every page if it leaves room for this many lines of other text. */
 const MIN_LINE_COUNT_BELOW_PINNED_TEXT = 3
 
 /** A run of text as the platform laid it out, in lines of equal height. */
@@ -7,7 +7,7 @@ export interface MeasuredBlock {
   lineHeight: number
   /** The space below the block. */
   gap: number
-  isInstruction: boolean
+  isProminent: boolean
 }
 
 /** The part of a block that a page shows, cut between lines. */
@@ -20,16 +20,16 @@ export interface BlockSlice {
 export type TextPage = Record<number, BlockSlice>
 
 function countPinnedBlocks(blocks: MeasuredBlock[], pageHeight: number): number {
-  const instructionBlocks = blocks.filter((block) => block.isInstruction)
-  const followingBlock = blocks[instructionBlocks.length]
+  const prominentBlocks = blocks.filter((block) => block.isProminent)
+  const followingBlock = blocks[prominentBlocks.length]
   if (!followingBlock) return 0
-  const pinnedHeight = instructionBlocks.reduce((sum, block) => sum + block.height + block.gap, 0)
+  const pinnedHeight = prominentBlocks.reduce((sum, block) => sum + block.height + block.gap, 0)
   const requiredHeight = pinnedHeight + MIN_LINE_COUNT_BELOW_PINNED_TEXT * followingBlock.lineHeight
-  return requiredHeight <= pageHeight ? instructionBlocks.length : 0
+  return requiredHeight <= pageHeight ? prominentBlocks.length : 0
 }
 
 /**
- * Splits `blocks`, instruction first, into pages of whole lines. It works on measured heights and
+ * Splits `blocks`, prominent ones first, into pages of whole lines. It works on measured heights and
  * not on strings, so the platform's own line breaking serves every script and direction.
  */
 export function paginateBlocks(blocks: MeasuredBlock[], pageHeight: number): TextPage[] {

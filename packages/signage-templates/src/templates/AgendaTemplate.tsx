@@ -11,15 +11,14 @@ import type { TemplatePalette } from '../palette'
 import { findTextScale, type TextBlock } from '../text/textFitting'
 import type { TemplateProps } from '../types'
 
-const ARC_RADIUS = 360
 const ROW_PADDING = 2
 const MAX_ROW_HEIGHT = 92
 const TIME_WIDTH = 118
 /** From this many characters in the entries, the heading gives width to the list. */
 const DENSE_TEXT_LENGTH = 300
-const COLUMN_WIDTHS = {
-  regular: { heading: 240, list: 524 },
-  dense: { heading: 180, list: 640 },
+const LAYOUTS = {
+  regular: { headingWidth: 240, listWidth: 524, arcRadius: 360 },
+  dense: { headingWidth: 180, listWidth: 640, arcRadius: 1100 },
 }
 
 interface EntryListProps {
@@ -82,22 +81,22 @@ export function AgendaTemplate({
     (sum, entry) => sum + entry.title.length + entry.detail.length,
     0,
   )
-  const widths = textLength >= DENSE_TEXT_LENGTH ? COLUMN_WIDTHS.dense : COLUMN_WIDTHS.regular
-  const gutterWidth = SAFE_WIDTH - widths.heading - widths.list
-  const arcRight = tvLayout.marginHorizontal + widths.heading + gutterWidth * 0.45
+  const layout = textLength >= DENSE_TEXT_LENGTH ? LAYOUTS.dense : LAYOUTS.regular
+  const gutterWidth = SAFE_WIDTH - layout.headingWidth - layout.listWidth
+  const arcRight = tvLayout.marginHorizontal + layout.headingWidth + gutterWidth * 0.5
 
   return (
     <>
       <Circle
-        centerX={arcRight - ARC_RADIUS}
+        centerX={arcRight - layout.arcRadius}
         centerY={height * 0.38}
-        radius={ARC_RADIUS}
+        radius={layout.arcRadius}
         color={palette.tint}
       />
       <SafeArea environment={environment} style={styles.columns}>
         <BrandedColumn
           environment={environment}
-          width={widths.heading}
+          width={layout.headingWidth}
           blocks={[
             {
               text: formatInTimeZone(now, 'date', timeZone),
@@ -117,13 +116,13 @@ export function AgendaTemplate({
         {entries.length > 0 ? (
           <EntryList
             entries={entries}
-            width={widths.list}
+            width={layout.listWidth}
             height={getSafeHeight(environment)}
             palette={palette}
           />
         ) : (
           <TextStack
-            width={widths.list}
+            width={layout.listWidth}
             scale={1}
             alignment="center"
             blocks={[

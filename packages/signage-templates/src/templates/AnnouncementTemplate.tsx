@@ -11,7 +11,7 @@ const PHOTO_RADIUS = 560
 /** From this many characters, the photo gives width to the text. */
 const LONG_TEXT_LENGTH = 260
 const PHOTO_LEFT = { shortText: 540, longText: 660 }
-const TEXT_WIDTH_WITHOUT_PHOTO = 690
+const TEXT_WIDTH_WITHOUT_PHOTO = { shortText: 560, longText: 690 }
 
 interface PhotoProps {
   uri: string
@@ -42,8 +42,9 @@ export function AnnouncementTemplate({
 }: TemplateProps<Schemas['AnnouncementFields']>): ReactElement {
   const { palette, height, getMediaUri } = environment
   const photoUri = fields.photoMediaId && getMediaUri(fields.photoMediaId)
-  const isTextLong = fields.title.length + fields.body.length >= LONG_TEXT_LENGTH
-  const photoLeft = isTextLong ? PHOTO_LEFT.longText : PHOTO_LEFT.shortText
+  const lengthClass =
+    fields.title.length + fields.body.length < LONG_TEXT_LENGTH ? 'shortText' : 'longText'
+  const photoLeft = PHOTO_LEFT[lengthClass]
   const widthBesidePhoto = photoLeft - tvLayout.marginHorizontal - spacing.xxl
   const corner = { centerX: tvLayout.width + 20, centerY: height + 10 }
 
@@ -61,7 +62,7 @@ export function AnnouncementTemplate({
       <SafeArea environment={environment}>
         <BrandedColumn
           environment={environment}
-          width={photoUri ? widthBesidePhoto : TEXT_WIDTH_WITHOUT_PHOTO}
+          width={photoUri ? widthBesidePhoto : TEXT_WIDTH_WITHOUT_PHOTO[lengthClass]}
           blocks={[
             {
               text: fields.eyebrow,

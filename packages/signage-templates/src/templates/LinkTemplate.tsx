@@ -5,6 +5,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { BrandedColumn } from '../components/BrandedColumn'
 import { Circle } from '../components/Circle'
 import { SafeArea } from '../components/SafeArea'
+import { getFontSize } from '../text/textFitting'
 import type { TemplateProps } from '../types'
 
 const QR_CODE_SIZE = 248
@@ -28,14 +29,20 @@ export function LinkTemplate({
 }: TemplateProps<Schemas['LinkFields']>): ReactElement {
   const { palette, height, components } = environment
   const arc = { centerX: ARC_RIGHT - ARC_RADIUS, centerY: height / 2 }
+  const addressText = getShortAddress(fields.url)
+  const fontSize = getFontSize(
+    { text: addressText, role: 'label', sizeRange: [14, 20] },
+    1,
+    TEXT_WIDTH - 2 * spacing.lg,
+  )
   const address = (
     <View style={[styles.address, { backgroundColor: palette.tint }]}>
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.addressText, { color: palette.accentText }]}
+        style={[styles.addressText, { color: palette.accentText, fontSize }]}
       >
-        {getShortAddress(fields.url)}
+        {addressText}
       </Text>
     </View>
   )
@@ -47,7 +54,11 @@ export function LinkTemplate({
       <SafeArea environment={environment} style={styles.columns}>
         <View style={styles.code}>
           <View style={styles.codeCard}>
-            {fields.url !== '' && <components.QrCode value={fields.url} size={QR_CODE_SIZE} />}
+            {fields.url ? (
+              <components.QrCode value={fields.url} size={QR_CODE_SIZE} />
+            ) : (
+              <Text style={styles.hint}>Add a web address to show its QR code</Text>
+            )}
           </View>
           <Text allowFontScaling={false} style={[styles.caption, { color: palette.onFill }]}>
             Scan with your camera
@@ -87,8 +98,15 @@ const styles = StyleSheet.create({
     width: QR_CODE_SIZE + 2 * QUIET_ZONE,
     height: QR_CODE_SIZE + 2 * QUIET_ZONE,
     padding: QUIET_ZONE,
+    justifyContent: 'center',
     borderRadius: radii.cardLarge,
     backgroundColor: lightColors.surface,
+  },
+  hint: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 20,
+    textAlign: 'center',
+    color: lightColors.textSecondary,
   },
   caption: { fontFamily: fontFamilies.medium, fontSize: 20 },
   address: {
@@ -100,5 +118,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
-  addressText: { fontFamily: fontFamilies.semibold, fontSize: 20 },
+  addressText: { fontFamily: fontFamilies.semibold },
 })

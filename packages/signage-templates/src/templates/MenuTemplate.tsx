@@ -24,7 +24,7 @@ const DENSITIES = {
   dense: {
     titleHeight: 46,
     cardGap: spacing.xs,
-    headerHeight: 28,
+    headerHeight: 32,
     itemGap: 3,
     padding: spacing.xs,
   },
@@ -48,14 +48,14 @@ function getTextLength(section: MenuSection): number {
 }
 
 function createItemBlocks(
-  section: MenuSection,
+  item: Schemas['MenuItem'],
   itemGap: number,
   palette: TemplatePalette,
 ): TextBlock[] {
-  return section.items.flatMap((item): TextBlock[] => [
-    { text: item.name, role: 'headline', sizeRange: [20, 28], color: palette.text, gap: itemGap },
-    { text: item.note, role: 'detail', sizeRange: [14, 17], color: palette.textSecondary },
-  ])
+  return [
+    { text: item.name, role: 'headline', sizeRange: [20, 32], color: palette.text, gap: itemGap },
+    { text: item.note, role: 'detail', sizeRange: [14, 19], color: palette.textSecondary },
+  ]
 }
 
 /** A heading above one card for each section. */
@@ -69,17 +69,18 @@ export function MenuTemplate({
   const { titleHeight, cardGap, headerHeight, itemGap, padding } = isDense
     ? DENSITIES.dense
     : DENSITIES.regular
+  const hasNames = sections.some((section) => section.name)
   const cardWidth = (SAFE_WIDTH - cardGap * (sections.length - 1)) / sections.length
   const textWidth = cardWidth - 2 * padding
   const itemsHeight =
     getSafeHeight(environment) - titleHeight - cardGap - headerHeight - 2 * padding
   const cards = sections.map((section) => ({
     name: section.name,
-    blocks: createItemBlocks(section, itemGap, palette),
-    width: textWidth,
-    height: itemsHeight,
+    items: section.items.map((item) => createItemBlocks(item, itemGap, palette)),
   }))
-  const itemScale = findTextScale(cards)
+  const itemScale = findTextScale(
+    cards.map((card) => ({ blocks: card.items.flat(), width: textWidth, height: itemsHeight })),
+  )
 
   return (
     <>
@@ -108,11 +109,14 @@ export function MenuTemplate({
           {cards.map((card, index) => (
             <View key={index} style={[styles.card, { backgroundColor: palette.tint }]}>
               <View
-                style={[styles.centered, { height: headerHeight, backgroundColor: palette.fill }]}
+                style={[
+                  styles.centered,
+                  { height: hasNames ? headerHeight : spacing.xs, backgroundColor: palette.fill },
+                ]}
               >
                 <TextStack
                   width={textWidth}
-                  maxHeight={headerHeight - spacing.xxs}
+                  maxHeight={headerHeight}
                   alignment="center"
                   blocks={[
                     {
@@ -125,12 +129,15 @@ export function MenuTemplate({
                 />
               </View>
               <View style={[styles.centered, styles.items]}>
-                <TextStack
-                  blocks={card.blocks}
-                  width={textWidth}
-                  scale={itemScale}
-                  alignment="center"
-                />
+                {card.items.map((blocks, itemIndex) => (
+                  <TextStack
+                    key={itemIndex}
+                    blocks={blocks}
+                    width={textWidth}
+                    scale={itemScale}
+                    alignment="center"
+                  />
+                ))}
               </View>
             </View>
           ))}
@@ -144,5 +151,5 @@ const styles = StyleSheet.create({
   cards: { flex: 1, flexDirection: 'row' },
   card: { flex: 1, borderRadius: radii.cardLarge, overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  items: { flex: 1 },
+  items: { flex: 1, justifyContent: 'space-evenly' },
 })
