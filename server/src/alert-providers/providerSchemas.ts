@@ -42,7 +42,7 @@ const feedSettingsSchema = z
 export const providerInputSchema = z
   .object({
     name: createLineSchema(1, 60),
-    feed: feedSettingsSchema.nullable().default(null).describe('Null makes a webhook.'),
+    feed: z.union([feedSettingsSchema, z.null()]).default(null).describe('Null makes a webhook.'),
     locations: z
       .array(locationSchema)
       .max(MAX_TARGET_COUNT)
@@ -59,7 +59,7 @@ export const providerSchema = z
   .object({
     id: idSchema,
     name: z.string(),
-    feed: feedSettingsSchema.nullable(),
+    feed: z.union([feedSettingsSchema, z.null()]),
     webhookUrl: z.string().nullable(),
     locations: z.array(z.string()),
     minimumSeverity: minimumSeveritySchema,

@@ -4,7 +4,7 @@ import {
   endAlert,
   insertAlert,
   listOpenProviderAlerts,
-  silenceAlert,
+  setAlertSilent,
 } from '../alerts/alertRepository.js'
 import { meetsMinimumSeverity } from '../alerts/alertSeverity.js'
 import { createLocationTarget } from '../alerts/alertTargets.js'
@@ -52,8 +52,8 @@ export function reconcileAlerts(
     if (endReason) {
       changes.ended.push(endAlert(database, alert, endReason, now))
       endings.push({ alert, endedBy })
-    } else if (isSilent && !alert.isSilent) {
-      changes.added.push({ alert: silenceAlert(database, alert), replacedAlertIds: [] })
+    } else if (isSilent !== alert.isSilent) {
+      changes.added.push({ alert: setAlertSilent(database, alert, isSilent), replacedAlertIds: [] })
     }
   }
 

@@ -72,9 +72,16 @@ export function endAlert(
   return { ...alert, endedAt, endReason }
 }
 
-export function silenceAlert(database: Database, alert: StoredAlert): StoredAlert {
-  getStatement(database, 'UPDATE alerts SET is_silent = 1 WHERE id = ?').run(alert.id)
-  return { ...alert, isSilent: true }
+export function setAlertSilent(
+  database: Database,
+  alert: StoredAlert,
+  isSilent: boolean,
+): StoredAlert {
+  getStatement(database, 'UPDATE alerts SET is_silent = ? WHERE id = ?').run(
+    Number(isSilent),
+    alert.id,
+  )
+  return { ...alert, isSilent }
 }
 
 /** Throws a 404 for an alert that `user` may not see. */

@@ -108,7 +108,7 @@ export const alertSchema = z
     startsAt: timeSchema,
     expiresAt: timeSchema,
     endedAt: timeSchema.nullable(),
-    endReason: alertEndReasonSchema.nullable(),
+    endReason: z.union([alertEndReasonSchema, z.null()]),
     recipientCount: z.number().int(),
     shownCount: z.number().int(),
     canEnd: z.boolean(),
