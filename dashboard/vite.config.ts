@@ -6,7 +6,15 @@ export default defineConfig({
   plugins: [react()],
   // The signage templates are React Native components; react-native-web renders their previews.
   resolve: { alias: { 'react-native': 'react-native-web' } },
-  // Inlined assets would need `data:` sources in the Content Security Policy.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // Inlined assets would need `data:` sources in the Content Security Policy.
+    assetsInlineLimit: 0,
+    // React's chunk keeps its hash, and so its cache entry, when only the pages change.
+    rolldownOptions: {
+      output: {
+        codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ }] },
+      },
+    },
+  },
   test: { environment: 'jsdom', setupFiles: ['test/setup.ts'] },
 })

@@ -1,4 +1,4 @@
-@import '@fontsource-variable/fraunces';
+@import '@fontsource-variable/fraunces/opsz.css';
 @import '@fontsource-variable/inter';
 @import '@hallbeam/theme/variables.css';
 

@@ -2,7 +2,8 @@ import '@testing-library/jest-dom/vitest'
 import { cleanup } from '@testing-library/react'
 import { afterEach } from 'vitest'
 
-// jsdom has no implementation of the modal methods of <dialog>.
+// jsdom implements neither scrolling nor the modal methods of <dialog>.
+Element.prototype.scrollIntoView = () => {}
 HTMLDialogElement.prototype.showModal = function showModal() {
   this.open = true
 }

@@ -94,6 +94,9 @@
 
   .group {
     gap: 0;
-    margin-top: 0;
+  }
+
+  .group > p {
+    margin-top: 6px;
   }
 }

@@ -12,6 +12,11 @@ interface FormProps<Values extends FieldValues> {
   children: ReactNode
 }
 
+/** A long form can be submitted while its end is out of view. */
+function revealElement(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' })
+}
+
 /** Submits through `useSubmit`, and provides `form` to `useFormContext`. */
 export function Form<Values extends FieldValues>({
   form,
@@ -26,7 +31,11 @@ export function Form<Values extends FieldValues>({
       <form noValidate onSubmit={(event) => void submitForm(event)}>
         <Stack>
           {children}
-          {errors.root && <Notice tone="error">{errors.root.message}</Notice>}
+          {errors.root && (
+            <div ref={revealElement}>
+              <Notice tone="error">{errors.root.message}</Notice>
+            </div>
+          )}
           {actions}
         </Stack>
       </form>

@@ -42,11 +42,11 @@
   padding-block: var(--space-xs);
 }
 
-.table tr > :first-child {
+.table tr > :where(:first-child) {
   padding-left: 20px;
 }
 
-.table tr > :last-child {
+.table tr > :where(:last-child) {
   padding-right: var(--space-md);
 }
 

@@ -2,6 +2,13 @@
   display: grid;
   grid-template-columns: 224px minmax(0, 1fr);
   min-height: 100dvh;
+  /* Continues the sticky sidebar's background down a page that is printed or captured whole. */
+  background: linear-gradient(
+    90deg,
+    var(--color-surface-muted) 223px,
+    var(--color-border) 0 224px,
+    transparent 0
+  );
 }
 
 .main {
@@ -48,8 +55,14 @@
 }
 
 @media (max-width: 1000px) {
+  /* Keeps a focused control from scrolling to behind the top bar. */
+  :global(html):has(.shell) {
+    scroll-padding-top: 72px;
+  }
+
   .shell {
     display: block;
+    background: none;
   }
 
   .main {

@@ -15,7 +15,7 @@ export function AccentColorField(): ReactElement {
   })
   return (
     <Field
-      label="Accent colour"
+      label="Accent color"
       hint="Displays adjust it where text would be hard to read."
       error={fieldState.error?.message}
     >
@@ -23,7 +23,7 @@ export function AccentColorField(): ReactElement {
         <div className={styles.row}>
           <input
             type="color"
-            aria-label="Pick a colour"
+            aria-label="Pick a color"
             value={isHexColor(field.value) ? field.value : tvColors.accent}
             onChange={(event) => field.onChange(event.target.value.toUpperCase())}
           />

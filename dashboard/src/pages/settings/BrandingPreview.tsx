@@ -11,7 +11,7 @@ const SAMPLE_CONTENT: Schemas['TemplateContent'] = {
     theme: 'dark',
     eyebrow: 'Good morning',
     title: 'Welcome',
-    message: 'Your name, logo and colour appear on every template.',
+    message: 'Your name, logo and color appear on every template.',
   },
 }
 

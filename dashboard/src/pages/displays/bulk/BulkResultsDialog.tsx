@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Button, Dialog, DialogActions, Pill, type Tone } from '../../../components'
 import { formatCount, formatNumber } from '../../../formatting'
-import styles from '../list/DisplayList.module.css'
+import styles from './Bulk.module.css'
 import type { BulkResult } from './runBulkAction'
 
 const OUTCOMES: Record<BulkResult['outcome'], { label: string; tone: Tone }> = {
