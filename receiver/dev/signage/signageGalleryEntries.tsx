@@ -7,12 +7,14 @@ import {
   type TemplateContent,
   type TemplateId,
 } from '@hallbeam/signage-templates'
-import { tvColors, tvLayout } from '@hallbeam/theme'
 import { millisecondsInHour } from 'date-fns/constants'
 import { View } from 'react-native'
+import { Footer } from '../../src/display/Footer'
 import { ExpoImageView } from '../../src/platform/signage/ExpoImageView'
+import { SlotLayer } from '../../src/signage/SlotLayer'
 import { TemplateSlide } from '../../src/signage/TemplateSlide'
 import type { GalleryEntry } from '../gallery/galleryEntry'
+import { SAMPLE_CONNECTION } from '../gallery/samples'
 import { createLongestContent, FILLER_TEXTS } from './longestContent'
 import { SAMPLE_IMAGE_URIS } from './sampleImages'
 
@@ -138,13 +140,33 @@ function createEntry({
             ImageView={ExpoImageView}
           />
         </View>
-        {hasFooter && (
-          <View style={{ height: tvLayout.footerHeight, backgroundColor: tvColors.footer }} />
-        )}
+        {hasFooter && <Footer info={SAMPLE_CONNECTION} isServerReachable />}
       </>
     ),
   }
 }
 
-export const signageGalleryEntries: GalleryEntry[] =
-  TEMPLATE_IDS.flatMap(listVariants).map(createEntry)
+const imageEntry: GalleryEntry = {
+  id: 'signage-image',
+  title: 'Signage: an image of another shape than the screen',
+  render: () => (
+    <>
+      <View style={{ flex: 1 }}>
+        <SlotLayer slotRole="current">
+          <ExpoImageView
+            uri={SAMPLE_IMAGE_URIS.photo ?? ''}
+            fit="contain"
+            onReady={() => undefined}
+            onError={console.error}
+          />
+        </SlotLayer>
+      </View>
+      <Footer info={SAMPLE_CONNECTION} isServerReachable />
+    </>
+  ),
+}
+
+export const signageGalleryEntries: GalleryEntry[] = [
+  imageEntry,
+  ...TEMPLATE_IDS.flatMap(listVariants).map(createEntry),
+]

@@ -69,13 +69,13 @@ test('long text turns its page every 10 s', async () => {
   const { context, sendAlert } = await renderOverlay()
   await drawFrame(() => sendAlert({ instruction: '' }))
   setHeight(screen.getByTestId('alert-page'), 160)
-  setHeight(screen.getByText('Large hail is possible.'), 240)
+  setHeight(screen.getByText('Large hail is possible.'), 6 * 38)
   expect(screen.getByText('1 of 2')).toBeOnTheScreen()
 
   await drawFrame(() => context.clock.advance(ROTATION_INTERVAL_MS))
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen()
-  expect(screen.getByText('Large hail is possible.')).toHaveStyle({ top: -150 })
+  expect(screen.getByText('Large hail is possible.')).toHaveStyle({ top: -4 * 38 })
 })
 
 describe('proof of delivery', () => {

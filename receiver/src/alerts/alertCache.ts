@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { FeatureContext } from '../root/featureContext'
+import { createJsonSlot, type JsonSlot } from '../storage/jsonSlot'
 import type { AlertLedger } from './alertLedger'
 import type { ToneHistory } from './toneRules'
 
@@ -36,31 +37,26 @@ export interface AlertCache {
   savedAtMs: number
 }
 
-export function createEmptyAlertCache(): AlertCache {
-  return {
-    ledger: { alerts: [], endedIds: [] },
-    toneHistory: [],
-    reportedAlertIds: [],
-    savedAtMs: 0,
-  }
+function getCacheSlot({ keyValueStore }: FeatureContext): JsonSlot<AlertCache> {
+  return createJsonSlot(keyValueStore, ALERT_CACHE_KEY, alertCacheSchema)
 }
 
 /** Falls back on the alerts of the cached sync reply if the record is missing or unreadable. */
 export async function readAlertCache(context: FeatureContext): Promise<AlertCache> {
   try {
-    const json = await context.keyValueStore.getItem(ALERT_CACHE_KEY)
-    if (json !== null) return alertCacheSchema.parse(JSON.parse(json))
+    const cache = await getCacheSlot(context).read()
+    if (cache) return cache
   } catch (error) {
     context.log.error('Reading the alert cache failed', error)
   }
   const alerts = context.syncStore.getState().response?.activeAlerts ?? []
-  return { ...createEmptyAlertCache(), ledger: { alerts, endedIds: [] } }
+  return { ledger: { alerts, endedIds: [] }, toneHistory: [], reportedAlertIds: [], savedAtMs: 0 }
 }
 
 /** Never rejects: a full disk must not keep an alert off the screen. */
 export async function writeAlertCache(context: FeatureContext, cache: AlertCache): Promise<void> {
   try {
-    await context.keyValueStore.setItem(ALERT_CACHE_KEY, JSON.stringify(cache))
+    await getCacheSlot(context).write(cache)
   } catch (error) {
     context.log.error('Writing the alert cache failed', error)
   }

@@ -31,10 +31,16 @@ function fireNativeEvent(handlerName: string, nativeEvent: object = {}): void {
   act(() => nativeView?.props[handlerName](event))
 }
 
-beforeEach(() => {
+async function renderView(probeReply: () => Promise<Response>): Promise<void> {
+  jest.spyOn(globalThis, 'fetch').mockImplementation(probeReply)
+  render(<NativeWebsiteView uri={PAGE_URL} onReady={onReady} onError={onError} />)
+  await act(() => jest.advanceTimersByTimeAsync(0))
+}
+
+beforeEach(async () => {
   jest.useFakeTimers()
   jest.clearAllMocks()
-  render(<NativeWebsiteView uri={PAGE_URL} onReady={onReady} onError={onError} />)
+  await renderView(async () => new Response(null, { headers: { 'Content-Type': 'text/html' } }))
 })
 
 test('a page is ready shortly after it has finished loading', () => {
@@ -77,4 +83,26 @@ test.each([
 
 test('the page sits in a view that blocks the focus of its descendants', () => {
   expect(screen.UNSAFE_getAllByProps({ tvFocusable: false })).not.toHaveLength(0)
+})
+
+test.each([
+  ['Content-Type', 'application/pdf'],
+  ['Content-Disposition', 'attachment; filename=menu'],
+])(
+  'an address with %s: %s fails without a web view, which would download it',
+  async (name, value) => {
+    await renderView(async () => new Response(null, { headers: { [name]: value } }))
+
+    expect(onError).toHaveBeenCalledWith('The address is a file, not a web page')
+    expect(screen.toJSON()).toBeNull()
+  },
+)
+
+test('a page whose server does not answer HEAD still loads', async () => {
+  await renderView(() => Promise.reject(new Error('Connection reset')))
+
+  fireNativeEvent('onLoadingFinish')
+  jest.advanceTimersByTime(SETTLE_DELAY_MS)
+
+  expect(onReady).toHaveBeenCalledTimes(1)
 })

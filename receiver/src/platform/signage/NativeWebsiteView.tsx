@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, TVFocusGuideView } from 'react-native'
 import { WebView } from 'react-native-webview'
+import { isDownloadUrl } from './downloadDetection'
 import type { LoadingViewProps } from './signagePlatform'
 
 /** Android reports a failed load as finished just before its error, and paints after finishing. */
@@ -12,10 +13,28 @@ const DISABLE_DIALOGS_SCRIPT = `
   true;`
 
 /** A top-level page that cannot take the focus, make a sound, or open a window or another app. */
-export function NativeWebsiteView({ uri, onReady, onError }: LoadingViewProps): ReactElement {
+export function NativeWebsiteView({
+  uri,
+  onReady,
+  onError,
+}: LoadingViewProps): ReactElement | null {
   const settleTimerId = useRef<ReturnType<typeof setTimeout>>(undefined)
   const hasFailed = useRef(false)
-  useEffect(() => () => clearTimeout(settleTimerId.current), [])
+  const [isPage, setIsPage] = useState(false)
+  const reportDownload = useEffectEvent(() => onError('The address is a file, not a web page'))
+
+  useEffect(() => {
+    let isMounted = true
+    void isDownloadUrl(uri).then((isDownload) => {
+      if (!isMounted) return
+      if (isDownload) reportDownload()
+      else setIsPage(true)
+    })
+    return () => {
+      isMounted = false
+      clearTimeout(settleTimerId.current)
+    }
+  }, [uri])
 
   function handleLoad(): void {
     clearTimeout(settleTimerId.current)
@@ -28,6 +47,7 @@ export function NativeWebsiteView({ uri, onReady, onError }: LoadingViewProps): 
     onError(reason)
   }
 
+  if (!isPage) return null
   return (
     <TVFocusGuideView focusable={false} style={styles.container}>
       <WebView
