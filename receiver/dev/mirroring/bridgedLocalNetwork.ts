@@ -6,7 +6,7 @@ import type {
 } from '../../src/platform/mirroring/mirroringPlatform'
 import type { BridgeCommand, BridgeEvent } from './lanBridgeMessages'
 
-/** Reaches a TCP port through lanBridgeServer.ts. Without `bridgeUrl` there is no LAN listener. */
+/** Reaches a TCP port through lanBridgeServer.mts. Without `bridgeUrl` there is no LAN listener. */
 export function createBridgedLocalNetwork(bridgeUrl: string | null): LocalNetwork {
   const addresses = createEventEmitter<string | null>()
 
