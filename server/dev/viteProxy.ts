@@ -13,5 +13,9 @@ export function createViteProxy(dashboardUrl: string, senderUrl: string): Reques
     pathRewrite: { '^/dashboard$': '/dashboard/' },
     changeOrigin: true,
     ws: true,
+    // Vite's development pages use inline scripts and a WebSocket, which no built page does.
+    on: {
+      proxyRes: (_reply, _request, response) => response.removeHeader('Content-Security-Policy'),
+    },
   })
 }

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
 import type { Socket } from 'socket.io-client'
 import supertest from 'supertest'
 import { onTestFinished } from 'vitest'
@@ -18,6 +15,7 @@ import { SESSION_COOKIE_NAME } from '../src/platform/openApi.js'
 import type { Role } from '../src/platform/principals.js'
 import { parseSettings, type Environment } from '../src/platform/settings.js'
 import { connectSocket } from './sockets.js'
+import { createTemporaryDirectory } from './temporaryDirectory.js'
 import { createTestClock, type TestClock } from './testClock.js'
 
 export const TEST_PUBLIC_URL = 'https://hallbeam.example.edu'
@@ -73,7 +71,7 @@ export interface TestServer {
 
 /** Starts the real server on loopback. It stops, and its data is deleted, when the test ends. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'hallbeam-test-'))
+  const dataDirectory = createTemporaryDirectory()
   const clock = createTestClock()
   const logger = options.logger ?? createLogger('silent')
 
@@ -135,9 +133,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     connectDisplay: (display, headers) => connectSocket(url, display.credential, headers),
   }
 
-  onTestFinished(async () => {
-    await server.stop()
-    await rm(dataDirectory, { recursive: true, force: true })
-  })
+  onTestFinished(() => server.stop())
   return server
 }

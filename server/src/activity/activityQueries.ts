@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises'
-import { DateTime } from 'luxon'
 import { SECOND_MS } from '../platform/clock.js'
 import { getRequiredRow, getStatement, type Database } from '../platform/database.js'
 import { senderPlatformSchema } from '../reports/reportSchemas.js'
+import { listRecentDays } from './activityDays.js'
 import type { Activity, ActivityQuery } from './activitySchemas.js'
 
 const TOP_DISPLAY_COUNT = 10
@@ -24,7 +24,7 @@ export async function getActivity(
   organizationId: string,
   query: ActivityQuery,
 ): Promise<Activity> {
-  const days = listDays(now, query)
+  const days = listRecentDays(now, query.timeZone, query.days)
   const cells: (Totals & { date: string; platform: string })[] = []
   for (const platform of senderPlatformSchema.options) {
     for (const day of days) {
@@ -93,19 +93,6 @@ async function listDisplayTotals(
     await setImmediate()
   }
   return { activeCount, top: candidates.sort(compareTotals).slice(0, TOP_DISPLAY_COUNT) }
-}
-
-function listDays(
-  now: number,
-  { days, timeZone }: ActivityQuery,
-): (TimeRange & { date: string })[] {
-  const today = DateTime.fromMillis(now, { zone: timeZone }).startOf('day')
-  let day = today.minus({ days: days - 1 }).startOf('day')
-  return Array.from({ length: days }, () => {
-    const start = day
-    day = day.plus({ days: 1 }).startOf('day')
-    return { date: start.toFormat('yyyy-MM-dd'), startAt: start.toMillis(), endAt: day.toMillis() }
-  })
 }
 
 function sumTotals(totals: Totals[]): Totals {

@@ -2,11 +2,12 @@ import { z } from 'zod'
 import { timeZoneSchema } from '../displays/displaySchemas.js'
 import { createPageSchema, idSchema, pageQuerySchema, timeSchema } from '../platform/schemas.js'
 import { senderPlatformSchema } from '../reports/reportSchemas.js'
+import { MAX_DAY_COUNT } from './activityDays.js'
 
 const totalsFields = { sessionCount: z.number().int(), durationSec: z.number().int() }
 
 export const activityQuerySchema = z.object({
-  days: z.coerce.number().int().min(1).max(90).default(30),
+  days: z.coerce.number().int().min(1).max(MAX_DAY_COUNT).default(30),
   timeZone: timeZoneSchema.default('UTC'),
 })
 

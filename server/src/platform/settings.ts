@@ -26,6 +26,8 @@ function isProxyList(entries: string[]): boolean {
   }
 }
 
+const dataDirectorySchema = createDirectorySchema('data')
+
 const environmentSchema = z
   .object({
     PUBLIC_URL: z
@@ -41,7 +43,7 @@ const environmentSchema = z
       .refine(isProxyList, 'must list the addresses or subnets of the reverse proxies')
       .default(['loopback']),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-    DATA_DIRECTORY: createDirectorySchema('data'),
+    DATA_DIRECTORY: dataDirectorySchema,
     DASHBOARD_DIRECTORY: createDirectorySchema('../dashboard/dist'),
     SENDER_DIRECTORY: createDirectorySchema('../sender-web/dist'),
     MEDIA_QUOTA_MB: z.coerce.number().int().positive().default(10_240),
@@ -70,8 +72,7 @@ const environmentSchema = z
     trustedProxies: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
     dataDirectory: values.DATA_DIRECTORY,
-    databasePath: path.join(values.DATA_DIRECTORY, 'hallbeam.sqlite'),
-    mediaDirectory: path.join(values.DATA_DIRECTORY, 'media'),
+    ...getDataPaths(values.DATA_DIRECTORY),
     dashboardDirectory: values.DASHBOARD_DIRECTORY,
     senderDirectory: values.SENDER_DIRECTORY,
     mediaQuotaBytes: values.MEDIA_QUOTA_MB * BYTES_PER_MEBIBYTE,
@@ -86,6 +87,23 @@ const environmentSchema = z
 
 export type Settings = z.output<typeof environmentSchema>
 export type Environment = Record<string, string | undefined>
+
+export interface DataPaths {
+  databasePath: string
+  mediaDirectory: string
+}
+
+export function getDataPaths(dataDirectory: string): DataPaths {
+  return {
+    databasePath: path.join(dataDirectory, 'hallbeam.sqlite'),
+    mediaDirectory: path.join(dataDirectory, 'media'),
+  }
+}
+
+/** For the commands that need no setting but DATA_DIRECTORY. */
+export function parseDataPaths(environment: Environment): DataPaths {
+  return getDataPaths(dataDirectorySchema.parse(environment.DATA_DIRECTORY || undefined))
+}
 
 /** Throws an error that names every invalid variable. An empty variable counts as unset. */
 export function parseSettings(environment: Environment): Settings {

@@ -1,0 +1,11 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { onTestFinished } from 'vitest'
+
+/** The directory is deleted when the test ends. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'hallbeam-test-'))
+  onTestFinished(() => rmSync(directory, { recursive: true, force: true }))
+  return directory
+}
