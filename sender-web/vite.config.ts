@@ -15,6 +15,7 @@ export default defineConfig({
         globPatterns: ['**/*.{html,js,css,svg}', '**/*-latin-wght-*.woff2'],
         // The worker's scope also covers the dashboard and the API, which it must leave alone.
         navigateFallbackAllowlist: [/^\/(\?.*)?$/],
+        importScripts: ['bypassSignalling.js'],
         inlineWorkboxRuntime: true,
         skipWaiting: true,
         clientsClaim: true,

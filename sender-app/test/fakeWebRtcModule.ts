@@ -38,3 +38,6 @@ function createRtpParameters() {
 }
 
 NativeModules.WebRTCModule = webRtcModule
+
+// The library turns its debug log on when it is imported.
+jest.spyOn(console, 'log').mockImplementation(() => {})

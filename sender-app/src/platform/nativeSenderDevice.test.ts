@@ -7,9 +7,6 @@ import { createNativeSenderDevice } from './nativeSenderDevice'
 
 jest.mock('expo-device', () => ({ modelName: 'Pixel 9' }))
 
-// react-native-webrtc turns its debug log on when it is imported.
-jest.spyOn(console, 'log').mockImplementation(() => {})
-
 beforeEach(() => jest.clearAllMocks())
 
 test('the device is named by its model and platform', () => {

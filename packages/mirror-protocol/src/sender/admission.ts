@@ -6,9 +6,6 @@ import type { Preferences } from './preferences'
 import type { DisplayTarget, ProgressPhase } from './state'
 import { deleteResource, type WhipResource } from './whipClient'
 
-/** A POST that is still open after this long is being held by a prompt on the display. */
-const WAITING_DELAY_MS = 2000
-
 export interface AdmissionRequest {
   device: SenderDevice
   captureSlot: CaptureSlot
@@ -34,8 +31,11 @@ export async function requestAdmission(
   const pendingCapture =
     heldCapture ?? captureSlot.replaceCapture({ isSoundShared, contentMode, signal })
   const pendingPeer = createOutboundPeer(device, isSoundShared)
-  const sendOffer = createOfferSender(target, signal)
-  let waitingTimer: ReturnType<typeof setTimeout> | undefined
+  let wasHeld = false
+  const sendOffer = createOfferSender(target, signal, () => {
+    wasHeld = true
+    onProgress('waiting')
+  })
 
   try {
     const [capture, peer] = await Promise.all([pendingCapture, pendingPeer])
@@ -48,18 +48,15 @@ export async function requestAdmission(
       sdp: peer.offerSdp,
     })
     onProgress('connecting')
-    waitingTimer = setTimeout(() => onProgress('waiting'), WAITING_DELAY_MS)
     const [resource] = await Promise.all([pendingResource, peer.sendCapture(capture, contentMode)])
     if (signal.aborted) {
       deleteResource(resource.url)
       throw new Error('The admission request was aborted.')
     }
-    onProgress('connecting')
+    if (wasHeld) onProgress('connecting')
     return { peer, resource }
   } catch (error) {
     pendingPeer.then((peer) => peer.connection.close()).catch(() => undefined)
     throw error
-  } finally {
-    clearTimeout(waitingTimer)
   }
 }

@@ -63,7 +63,7 @@ test('a slow server is not abandoned for a LAN address that cannot be reached', 
   void sender.start(KNOWN_TARGET, '4827')
   await vi.advanceTimersByTimeAsync(14_000)
 
-  expect(getState().phase).toBe('waiting')
+  expect(getState().phase).toBe('connecting')
 })
 
 test('a display that has no usable server is reached over the LAN alone', async () => {

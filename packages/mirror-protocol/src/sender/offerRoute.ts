@@ -2,6 +2,8 @@ import { getOutcome, SenderError, type Outcome } from './outcome'
 import type { DisplayTarget } from './state'
 import { postOffer, probeEndpoint, type OfferRequest, type WhipResource } from './whipClient'
 
+/** A POST that is open for this long, on a route that works, is held by a prompt. */
+const HOLD_DELAY_MS = 1500
 const SERVER_PROBE_TIMEOUT_MS = 2500
 /** Long enough to answer the browser's prompt for local network access. */
 const LAN_PROBE_TIMEOUT_MS = 10_000
@@ -16,7 +18,11 @@ export type OfferSender = (request: OfferRequest) => Promise<WhipResource>
  * probe can: it starts now, while the presenter is still choosing what to share, and the POST
  * never waits for it.
  */
-export function createOfferSender(target: DisplayTarget, signal: AbortSignal): OfferSender {
+export function createOfferSender(
+  target: DisplayTarget,
+  signal: AbortSignal,
+  onHeld: () => void,
+): OfferSender {
   const { connectionName, serverUrl, lanUrl } = target
   const serverController = new AbortController()
   signal.addEventListener('abort', () => serverController.abort())
@@ -35,14 +41,32 @@ export function createOfferSender(target: DisplayTarget, signal: AbortSignal): O
     )
   }
 
+  async function postToOrigin(
+    origin: string,
+    request: OfferRequest,
+    requestSignal: AbortSignal,
+  ): Promise<WhipResource> {
+    let isPending = true
+    const holdTimer = setTimeout(async () => {
+      const isReachable = await probeEndpoint(origin, connectionName, SERVER_PROBE_TIMEOUT_MS)
+      if (isReachable && isPending) onHeld()
+    }, HOLD_DELAY_MS)
+    try {
+      return await postOffer(origin, request, requestSignal)
+    } finally {
+      isPending = false
+      clearTimeout(holdTimer)
+    }
+  }
+
   return async (request) => {
     try {
       if (!serverUrl) throw new SenderError('display_offline')
-      return await postOffer(serverUrl, request, serverController.signal)
+      return await postToOrigin(serverUrl, request, serverController.signal)
     } catch (error) {
       const canFallBack = LAN_FALLBACK_OUTCOMES.includes(getOutcome(error)) && (await probeLan())
       if (!canFallBack || !lanUrl) throw error
-      return postOffer(lanUrl, request, signal)
+      return postToOrigin(lanUrl, request, signal)
     }
   }
 }

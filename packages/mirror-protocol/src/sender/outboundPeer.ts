@@ -38,8 +38,11 @@ export async function createOutboundPeer(
       // (RFC 9725, section 4.6), or using them would take an ICE restart.
       async applyAnswer({ answerSdp, iceServers }) {
         if (iceServers.length > 0) connection.setConfiguration({ ...CONFIGURATION, iceServers })
-        await connection.setLocalDescription({ type: 'offer', sdp: offerSdp })
-        await connection.setRemoteDescription({ type: 'answer', sdp: answerSdp })
+        // The connection's operations chain keeps these in order.
+        await Promise.all([
+          connection.setLocalDescription({ type: 'offer', sdp: offerSdp }),
+          connection.setRemoteDescription({ type: 'answer', sdp: answerSdp }),
+        ])
       },
 
       async sendCapture(capture, contentMode) {

@@ -149,11 +149,14 @@ const WORDING_BY_OUTCOME: Record<Outcome, (context: Context) => Wording> = {
     title: 'We can’t reach Hallbeam',
     message: 'Check your connection. On guest Wi-Fi, you may need to sign in to the network first.',
   }),
-  no_network_path: ({ name }) => ({
+  no_network_path: ({ name, platform }) => ({
     icon: 'wifi-off',
     tone: 'error',
     title: 'Your picture can’t reach the display',
-    message: `The code was right, but the network is in the way. Join the Wi-Fi named on ${name} and turn off any VPN.`,
+    message:
+      platform === 'ios' || platform === 'android'
+        ? `Join the Wi-Fi named on ${name}, turn off any VPN, and allow Hallbeam local network access in Settings.`
+        : `The code was right, but the network is in the way. Join the Wi-Fi named on ${name} and turn off any VPN.`,
   }),
   no_picture: ({ name }) => ({
     icon: 'eye-off',
