@@ -69,6 +69,18 @@ describe('prepareAnswer', () => {
     expect(new Set(payloads)).toEqual(new Set([96, 98, 102, 111]))
   })
 
+  it('lists a routable IPv4 UDP candidate first', () => {
+    const candidates = [
+      HOST_CANDIDATE.replace('udp', 'tcp'),
+      HOST_CANDIDATE.replace('192.168.1.20', '127.0.0.1'),
+      HOST_CANDIDATE.replace('192.168.1.20', 'fd00::20'),
+      HOST_CANDIDATE,
+    ]
+    const lines = candidates.map((candidate) => `a=${candidate}\r\n`).join('')
+    const sdp = prepareAnswer(createDescription({ sections: ['video'] }) + lines)
+    expect(parseIceFragment(sdp)?.candidates[0]).toBe(HOST_CANDIDATE)
+  })
+
   it('keeps the parameters that were negotiated', () => {
     expect(answer).toContain('a=fmtp:102 packetization-mode=1;profile-level-id=42e01f;')
   })

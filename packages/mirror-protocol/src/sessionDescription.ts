@@ -64,6 +64,7 @@ export function prepareAnswer(sdp: string): string {
   const answer = parse(sdp)
   for (const media of answer.media) {
     if (media.type === 'video') sortCodecs(media)
+    sortCandidates(media)
     // The bundle has one bandwidth estimator, which takes its limits from the last section set.
     for (const { payload, codec } of media.rtp) {
       if (codec === 'opus') addParameters(media, payload, OPUS_PARAMETERS)
@@ -99,6 +100,13 @@ function sortCodecs(media: MediaDescription): void {
   }
   const payloads = parsePayloads(media.payloads ?? '')
   media.payloads = payloads.sort((first, second) => getRank(first) - getRank(second)).join(' ')
+}
+
+// ffmpeg tries only the first candidate, so that must be the one most likely to be reachable.
+function sortCandidates({ candidates }: MediaDescription): void {
+  const getRank = ({ transport, type, ip }: NonNullable<typeof candidates>[number]): number =>
+    transport === 'udp' && type === 'host' && /^(?!127\.)[\d.]+$/.test(ip) ? 0 : 1
+  candidates?.sort((first, second) => getRank(first) - getRank(second))
 }
 
 function addParameters(

@@ -72,8 +72,8 @@ export function createWhipRelay(context: ServerContext): (input: RelayInput) => 
     }
     const reply = whipResponseSchema.safeParse(result.response).data
     if (!reply) throw new ApiError(502, 'display_error', 'The display sent an invalid response.')
-    // `end` rather than `send`, which would add an ETag of its own.
-    response.writeHead(reply.status, { ...reply.headers, 'cache-control': 'no-store' })
+    // `send` would add an ETag, and `writeHead` a chunked encoding that ffmpeg fails to read.
+    response.status(reply.status).set({ ...reply.headers, 'cache-control': 'no-store' })
     response.end(reply.body)
   }
 
