@@ -1,0 +1,21 @@
+import { VIEWPORTS } from '../helpers/dashboardFleet'
+import { listSceneGroups } from '../helpers/dashboardScenes'
+import { test } from '../support/fixtures'
+import { saveScreenshot } from '../support/screenshot'
+
+for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+  for (const { name, serverOptions, showScenes } of listSceneGroups()) {
+    test.describe(() => {
+      test.use({ viewport, serverOptions })
+
+      test(`dashboard: ${name}, ${viewportName}`, async ({ page, server, admin }) => {
+        async function inspect(sceneName: string): Promise<void> {
+          const fullPage = (await page.getByRole('dialog').count()) === 0
+          if (fullPage) await page.evaluate(() => window.scrollTo(0, 0))
+          await saveScreenshot(page, `dashboard/${sceneName}-${viewportName}`, { fullPage })
+        }
+        await showScenes({ page, serverUrl: server.url, admin, inspect })
+      })
+    })
+  }
+}
