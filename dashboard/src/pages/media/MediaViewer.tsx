@@ -4,16 +4,19 @@ import { getFileUrl, type MediaAsset } from './mediaApi'
 import { MediaThumbnail } from './MediaThumbnail'
 import { useThumbnailUrl } from './videoThumbnail'
 
+export interface VideoPlayback {
+  onEnded: () => void
+  onError: () => void
+}
+
 interface MediaViewerProps {
   asset: MediaAsset
-  /** Starts a video at once. */
-  isPlaying?: boolean
-  /** Called when a video ends, or fails to play. */
-  onEnded?: () => void
+  /** Starts a video at once, and reports how it stopped. */
+  playback?: VideoPlayback
 }
 
 /** The full file in a 16:9 box. Give it `key={asset.id}` where the file can change. */
-export function MediaViewer({ asset, isPlaying, onEnded }: MediaViewerProps): ReactElement {
+export function MediaViewer({ asset, playback }: MediaViewerProps): ReactElement {
   const [hasFailed, setHasFailed] = useState(false)
   const posterUrl = useThumbnailUrl(asset)
   const url = getFileUrl(asset.id)
@@ -31,7 +34,7 @@ export function MediaViewer({ asset, isPlaying, onEnded }: MediaViewerProps): Re
   }
   function handleError(): void {
     setHasFailed(true)
-    onEnded?.()
+    playback?.onError()
   }
   return (
     <video
@@ -40,11 +43,11 @@ export function MediaViewer({ asset, isPlaying, onEnded }: MediaViewerProps): Re
       poster={posterUrl ?? undefined}
       aria-label={asset.fileName}
       preload="metadata"
-      autoPlay={isPlaying}
+      autoPlay={playback !== undefined}
       controls
       muted
       playsInline
-      onEnded={onEnded}
+      onEnded={playback?.onEnded}
       onError={handleError}
     />
   )

@@ -1,4 +1,4 @@
-import { ListVideo, Monitor, Plus, SearchX } from 'lucide-react'
+import { ListVideo, Plus, SearchX } from 'lucide-react'
 import { useState, type ReactElement } from 'react'
 import { Link, useNavigate } from 'react-router'
 import {
@@ -7,14 +7,13 @@ import {
   EmptyState,
   Page,
   Pagination,
-  Pill,
   QueryBoundary,
   RelativeTime,
   SearchInput,
   SecondaryText,
 } from '../../components'
-import { formatCount } from '../../formatting'
 import { useListParams } from '../../hooks/useListParams'
+import { AssignmentPill } from './AssignmentPill'
 import { formatPlaylistSize } from './items'
 import { matchesSearch } from './matchesSearch'
 import {
@@ -52,9 +51,7 @@ function PlaylistCard({
         </h2>
         <SecondaryText>{formatPlaylistSize(itemCount, totalDurationSec)}</SecondaryText>
         <div className={styles.cardFooter}>
-          <Pill tone={displayCount > 0 ? 'success' : 'neutral'} icon={Monitor}>
-            {displayCount > 0 ? `On ${formatCount(displayCount, 'display')}` : 'Not assigned'}
-          </Pill>
+          <AssignmentPill displayCount={displayCount} />
           <RelativeTime timestamp={updatedAt} />
         </div>
       </div>

@@ -30,7 +30,8 @@ export function parseWebAddress(address: string): URL | null {
   const absoluteAddress = SCHEME_PATTERN.test(text) ? text : `https://${text}`
   if (!URL.canParse(absoluteAddress)) return null
   const url = new URL(absoluteAddress)
-  return url.protocol === 'https:' || url.protocol === 'http:' ? url : null
+  // Chromium percent-encodes a space in the host, where the server's parser refuses it.
+  return /^https?:$/.test(url.protocol) && !url.host.includes('%') ? url : null
 }
 
 export function getKindName(item: Item): string {

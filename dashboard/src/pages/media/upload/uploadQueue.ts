@@ -26,6 +26,7 @@ export interface UploadQueue {
   /** The uploads that are waiting, running or failed. */
   getUploads(): readonly Upload[]
   subscribe(listener: () => void): () => void
+  hasSubscribers(): boolean
   addFiles(files: readonly File[], onUploaded?: Upload['onUploaded']): void
   retryUpload(id: number): void
   /** Aborts the upload if it is running. */
@@ -94,6 +95,7 @@ export function createUploadQueue(
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
+    hasSubscribers: () => listeners.size > 0,
     addFiles(files, onUploaded) {
       const addedUploads = files.map((file) => ({
         id: nextId++,

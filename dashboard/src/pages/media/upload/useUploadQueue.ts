@@ -5,6 +5,7 @@ import { MEDIA_QUERY_KEY } from '../mediaApi'
 import { uploadFile } from './uploadFile'
 import { createUploadQueue, type UploadQueue } from './uploadQueue'
 
+// One toast is updated in place, however many files are uploaded.
 const TOAST_ID = 'upload'
 
 // The queues live outside React, so that an upload continues on other pages.
@@ -18,11 +19,9 @@ function createUserQueue(queryClient: QueryClient): UploadQueue {
       toast.success(`Uploaded “${entry.fileName}”`, { id: TOAST_ID })
       return entry
     } catch (error) {
-      if (!options.signal.aborted) {
-        toast.error(`“${file.name}” wasn’t uploaded`, {
-          id: `${TOAST_ID}-failure`,
-          description: 'The Media page says why.',
-        })
+      // A mounted upload list shows the failure itself.
+      if (!options.signal.aborted && !queue.hasSubscribers()) {
+        toast.error(`“${file.name}” wasn’t uploaded. The Media page says why.`)
       }
       throw error
     }

@@ -92,6 +92,7 @@
 
 .stage {
   padding: 20px;
+  outline: none;
   border-bottom: 1px solid var(--color-border);
   background:
     radial-gradient(42% 120% at 6% 10%, var(--color-oval) 99.5%, transparent 100%),
@@ -185,7 +186,6 @@
 
 .dialogInspector {
   margin-inline: -20px;
-  outline: none;
 }
 
 .dialogInspector .fields {

@@ -1,6 +1,5 @@
 import { ArrowDown, ArrowUp, Copy, ExternalLink, Trash2 } from 'lucide-react'
 import type { Dispatch, ReactElement } from 'react'
-import { toast } from 'sonner'
 import { IconButton, SecondaryText, Stack, TextField } from '../../../components'
 import { formatDuration } from '../../../formatting'
 import type { MediaAsset } from '../../media/mediaApi'
@@ -12,6 +11,7 @@ import { ItemScreen } from '../preview/ItemPreview'
 import { TemplateForm } from '../templates/TemplateForm'
 import type { Draft, DraftAction, ItemErrors } from './draft'
 import styles from './Editor.module.css'
+import { showUndoToast } from './showUndoToast'
 
 const SECONDS_PER_MINUTE = 60
 
@@ -95,8 +95,7 @@ function ItemToolbar({ item, draft, dispatch, onRemoved }: ItemInspectorProps): 
 
   function removeItem(): void {
     dispatch({ type: 'remove', itemId: item.id })
-    const restoreItem = () => dispatch({ type: 'insert', items: [item], index })
-    toast('Item removed', { action: { label: 'Undo', onClick: restoreItem } })
+    showUndoToast('Item removed', () => dispatch({ type: 'insert', items: [item], index }))
     onRemoved()
   }
 
@@ -157,7 +156,8 @@ export function ItemInspector(props: ItemInspectorProps): ReactElement {
 
   return (
     <div>
-      <div className={styles.stage}>
+      {/* In a dialog it takes the first focus, so that a phone does not raise its keyboard. */}
+      <div className={styles.stage} tabIndex={-1} data-autofocus>
         <ItemScreen item={item} mediaById={draft.mediaById} />
       </div>
       <div className={styles.fields}>

@@ -14,6 +14,7 @@ import { SortableContext, verticalListSortingStrategy } from '@dnd-kit/sortable'
 import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual'
 import { GripVertical } from 'lucide-react'
 import { useCallback, useEffect, useRef, useState, type Dispatch, type ReactElement } from 'react'
+import { flushSync } from 'react-dom'
 import { getItemTitle } from '../items'
 import type { Draft, DraftAction } from './draft'
 import styles from './ItemList.module.css'
@@ -75,6 +76,14 @@ export function ItemList({ draft, dispatch, onOpen }: ItemListProps): ReactEleme
     [dispatch],
   )
 
+  const navigateToIndex = useCallback(
+    (index: number) => {
+      flushSync(() => dispatch({ type: 'selectIndex', index }))
+      scrollRef.current?.querySelector<HTMLElement>('[aria-current=true]')?.focus()
+    },
+    [dispatch],
+  )
+
   function finishDrag({ active, over }: DragEndEvent): void {
     setIsDragging(false)
     const index = items.findIndex(({ id }) => id === over?.id)
@@ -111,6 +120,7 @@ export function ItemList({ draft, dispatch, onOpen }: ItemListProps): ReactEleme
                   hasError={item.id in errorsByItemId}
                   onOpen={onOpen}
                   onMove={moveItem}
+                  onNavigate={navigateToIndex}
                 />
               )
             })}

@@ -57,6 +57,8 @@ interface ItemRowProps extends ItemSummaryProps {
   isSelected: boolean
   onOpen: (itemId: string) => void
   onMove: (itemId: string, index: number) => void
+  /** `index` may be out of range. */
+  onNavigate: (index: number) => void
 }
 
 export const ItemRow = memo(function ItemRow({
@@ -65,16 +67,20 @@ export const ItemRow = memo(function ItemRow({
   isSelected,
   onOpen,
   onMove,
+  onNavigate,
   ...summaryProps
 }: ItemRowProps) {
   const { item, mediaById } = summaryProps
   const { setNodeRef, listeners, transform, transition, isDragging } = useSortable({ id: item.id })
 
-  function moveByKey(event: KeyboardEvent): void {
+  // Only the selected row is a tab stop, so that Tab reaches its fields past hundreds of rows.
+  const tabIndex = isSelected ? 0 : -1
+
+  function handleKey(event: KeyboardEvent, goToIndex: (index: number) => void): void {
     const offset = INDEX_OFFSETS_BY_KEY[event.key]
     if (offset === undefined) return
     event.preventDefault()
-    onMove(item.id, index + offset)
+    goToIndex(index + offset)
   }
 
   return (
@@ -97,7 +103,8 @@ export const ItemRow = memo(function ItemRow({
         aria-label={`Reorder ${getItemTitle(item, mediaById)}`}
         aria-describedby={REORDER_HINT_ID}
         title="Drag, or press the up and down arrow keys"
-        onKeyDown={moveByKey}
+        tabIndex={tabIndex}
+        onKeyDown={(event) => handleKey(event, (nextIndex) => onMove(item.id, nextIndex))}
       >
         <span aria-hidden>{index + 1}</span>
         <GripVertical size={16} />
@@ -106,6 +113,8 @@ export const ItemRow = memo(function ItemRow({
         type="button"
         className={styles.summary}
         aria-current={isSelected}
+        tabIndex={tabIndex}
+        onKeyDown={(event) => handleKey(event, onNavigate)}
         onClick={() => onOpen(item.id)}
       >
         <ItemSummary {...summaryProps} />

@@ -103,10 +103,7 @@ export function ItemWorkspace({ draft, dispatch }: ItemWorkspaceProps): ReactEle
       )}
       {isNarrow && isItemOpen && inspector && (
         <Dialog title="Edit item" size="large" onClose={closeItem}>
-          {/* Takes the first focus, so that opening an item does not raise the keyboard. */}
-          <div tabIndex={-1} data-autofocus className={styles.dialogInspector}>
-            {inspector}
-          </div>
+          <div className={styles.dialogInspector}>{inspector}</div>
           <DialogActions>
             <Button variant="primary" onClick={closeItem}>
               Done

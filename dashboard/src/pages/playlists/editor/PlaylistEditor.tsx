@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react'
 import { useNavigate } from 'react-router'
 import { toast } from 'sonner'
 import { getErrorMessage, getFieldIssues, hasErrorStatus } from '../../../api'
-import { Button, IconButton, Notice, Page, Pill, UnsavedChangesGuard } from '../../../components'
+import { Button, IconButton, Notice, Page, UnsavedChangesGuard } from '../../../components'
 import { formatCount } from '../../../formatting'
 import { AssignDisplaysDialog } from '../AssignDisplaysDialog'
+import { AssignmentPill } from '../AssignmentPill'
 import { DeletePlaylistDialog } from '../DeletePlaylistDialog'
 import { formatPlaylistSize, getTotalDurationSec } from '../items'
 import { LIMITS } from '../limits'
@@ -72,11 +73,7 @@ export function PlaylistEditor({ playlist, isDeleted }: PlaylistEditorProps): Re
       title={name}
       backLink={PLAYLISTS_LINK}
       description={formatPlaylistSize(items.length, getTotalDurationSec(items, mediaById))}
-      badge={
-        <Pill tone={displayCount > 0 ? 'success' : 'neutral'} hasDot={displayCount > 0}>
-          {displayCount > 0 ? `On ${formatCount(displayCount, 'display')}` : 'Not assigned'}
-        </Pill>
-      }
+      badge={<AssignmentPill displayCount={displayCount} />}
       actions={
         <>
           <IconButton

@@ -25,11 +25,11 @@ export interface Draft {
 export type DraftAction =
   | { type: 'rename'; name: string }
   | { type: 'select'; itemId: string }
+  | { type: 'selectIndex'; index: number }
   | { type: 'insert'; items: Item[]; index?: number; media?: MediaAsset[] }
   | { type: 'update'; item: Item; media?: MediaAsset[] }
   | { type: 'move'; itemId: string; index: number }
   | { type: 'remove'; itemId: string }
-  /** Drops every change and takes the server's playlist. */
   | { type: 'reset'; playlist: Playlist }
   | { type: 'markSaved'; playlist: Playlist; submittedContent: PlaylistContent }
   | {
@@ -52,6 +52,10 @@ export function createDraft({ name, items, media, revision }: Playlist): Draft {
 
 export function hasUnsavedChanges({ content, savedContent }: Draft): boolean {
   return content !== savedContent && JSON.stringify(content) !== JSON.stringify(savedContent)
+}
+
+function clampIndex(index: number, items: readonly Item[]): number {
+  return Math.max(0, Math.min(index, items.length - 1))
 }
 
 function setItems(draft: Draft, items: Item[], media: MediaAsset[] = []): Draft {
@@ -79,7 +83,7 @@ function markInvalid(draft: Draft, action: DraftAction & { type: 'markInvalid' }
   for (const { path, message } of action.issues) {
     const [, index, fieldPath] = /^items\.(\d+)\.(.+)$/.exec(path) ?? []
     const itemId = action.submittedContent.items[Number(index)]?.id
-    if (!itemId || !fieldPath) continue
+    if (!itemId || !fieldPath || !draft.content.items.some(({ id }) => id === itemId)) continue
     errorsByItemId[itemId] = { ...errorsByItemId[itemId], [fieldPath]: message }
   }
   const firstInvalidItem = draft.content.items.find(({ id }) => id in errorsByItemId)
@@ -93,6 +97,8 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
       return { ...draft, content: { ...draft.content, name: action.name } }
     case 'select':
       return { ...draft, selectedItemId: action.itemId }
+    case 'selectIndex':
+      return { ...draft, selectedItemId: items[clampIndex(action.index, items)]?.id }
     case 'insert': {
       const newItems = action.items
         .filter((item) => !items.some(({ id }) => id === item.id))
@@ -108,8 +114,7 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
     case 'move': {
       const fromIndex = items.findIndex(({ id }) => id === action.itemId)
       if (fromIndex < 0) return draft
-      const toIndex = Math.max(0, Math.min(action.index, items.length - 1))
-      const nextItems = arrayMove(items, fromIndex, toIndex)
+      const nextItems = arrayMove(items, fromIndex, clampIndex(action.index, items))
       return { ...setItems(draft, nextItems), selectedItemId: action.itemId }
     }
     case 'remove': {

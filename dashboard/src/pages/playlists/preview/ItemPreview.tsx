@@ -1,7 +1,7 @@
 import { Globe, ImageOff, type LucideIcon } from 'lucide-react'
 import { memo, type ReactElement } from 'react'
 import { MediaThumbnail } from '../../media/MediaThumbnail'
-import { MediaViewer } from '../../media/MediaViewer'
+import { MediaViewer, type VideoPlayback } from '../../media/MediaViewer'
 import { parseWebAddress } from '../items'
 import type { Item, MediaById } from '../playlistApi'
 import styles from './Preview.module.css'
@@ -23,7 +23,7 @@ export function BlankPreview({ icon: Icon }: { icon: LucideIcon }): ReactElement
 /** A drawing, because most websites refuse to load in a frame. A display loads them top-level. */
 function WebsitePreview({ address }: { address: string }): ReactElement {
   return (
-    <div className={styles.website} inert>
+    <div className={styles.website} inert aria-hidden>
       <div className={styles.browser}>
         <div className={styles.browserBar}>
           <i />
@@ -50,23 +50,17 @@ export const ItemThumbnail = memo(function ItemThumbnail({ item, mediaById }: It
 })
 
 interface ItemScreenProps extends ItemProps {
-  isPlaying?: boolean
-  onVideoEnded?: () => void
+  playback?: VideoPlayback
 }
 
 /** An item at full quality, in the frame of a TV. */
-export function ItemScreen({
-  item,
-  mediaById,
-  isPlaying,
-  onVideoEnded,
-}: ItemScreenProps): ReactElement {
+export function ItemScreen({ item, mediaById, playback }: ItemScreenProps): ReactElement {
   const asset = 'mediaId' in item ? mediaById.get(item.mediaId) : undefined
 
   function renderContent(): ReactElement {
     if (item.kind === 'template') return <TemplatePreview content={item} isLarge />
     if (!asset) return <ItemThumbnail item={item} mediaById={mediaById} />
-    return <MediaViewer key={asset.id} asset={asset} isPlaying={isPlaying} onEnded={onVideoEnded} />
+    return <MediaViewer key={asset.id} asset={asset} playback={playback} />
   }
 
   return (

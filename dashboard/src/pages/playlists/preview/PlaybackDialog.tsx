@@ -18,10 +18,11 @@ export function PlaybackDialog({ content, mediaById, onClose }: PlaybackDialogPr
   const { name, items } = content
   // Counts without wrapping, so that a playlist of one item restarts too.
   const [step, setStep] = useState(0)
+  const [failedStep, setFailedStep] = useState<number>()
   const index = ((step % items.length) + items.length) % items.length
   const item = items[index]
   const durationSec = (item && getItemDurationSec(item, mediaById)) ?? DURATION_RANGE_SEC.minimum
-  const isTimed = item?.kind !== 'video'
+  const isTimed = item?.kind !== 'video' || failedStep === step
 
   useEffect(() => {
     if (!isTimed) return
@@ -36,8 +37,7 @@ export function PlaybackDialog({ content, mediaById, onClose }: PlaybackDialogPr
         <ItemScreen
           item={item}
           mediaById={mediaById}
-          isPlaying
-          onVideoEnded={() => setStep(step + 1)}
+          playback={{ onEnded: () => setStep(step + 1), onError: () => setFailedStep(step) }}
         />
         <div className={styles.timeline}>
           {isTimed && <span style={{ animationDuration: `${durationSec}s` }} />}

@@ -61,7 +61,7 @@ export function TemplatePreview({ content, isLarge }: TemplatePreviewProps): Rea
   }, [])
 
   return (
-    <div ref={containerRef} className={styles.template} inert>
+    <div ref={containerRef} className={styles.template} inert aria-hidden>
       {width > 0 && (
         <SignageTemplate
           content={normalizeContent(content)}

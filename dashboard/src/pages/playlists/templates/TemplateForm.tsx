@@ -1,9 +1,9 @@
 import { createEmptyContent } from '@hallbeam/signage-templates'
 import { Eraser, Moon, Sun } from 'lucide-react'
 import { useId, type ReactElement, type ReactNode } from 'react'
-import { toast } from 'sonner'
 import { Button, ChoiceGroup } from '../../../components'
 import type { ItemErrors } from '../editor/draft'
+import { showUndoToast } from '../editor/showUndoToast'
 import type { Item } from '../playlistApi'
 import type { FieldsProps } from './fieldBinding'
 import { AgendaFields, MenuFields } from './ListTemplateFields'
@@ -76,7 +76,7 @@ export function TemplateForm({
   function clearFields(): void {
     const { templateFields } = createEmptyContent(item.templateId, Date.now())
     onChange(replaceFields(item, { ...templateFields, theme: selectedTheme }))
-    toast('Fields cleared', { action: { label: 'Undo', onClick: () => onChange(item) } })
+    showUndoToast('Fields cleared', () => onChange(item))
   }
 
   return (
