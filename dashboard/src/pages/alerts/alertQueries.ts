@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { api, LIVE_POLL_INTERVAL_MS, unwrapResponse, type Schemas } from '../../api'
+import { PAGE_SIZE } from '../../components'
 
-export const PAGE_SIZE = 25
 /** Faster than other live data, because people watch delivery during an emergency. */
 export const DELIVERY_POLL_INTERVAL_MS = 1500
 const MAX_OPEN_ALERT_COUNT = 100

@@ -8,24 +8,23 @@ import {
   Card,
   EmptyState,
   Options,
-  Pagination,
+  PAGE_SIZE,
+  PagedTable,
   Pill,
-  QueryBoundary,
   Select,
-  Table,
   TitleCell,
   type Column,
 } from '../../../components'
 import { useListParams } from '../../../hooks/useListParams'
 import { formatLatency } from '../alertFormatting'
-import { DELIVERY_POLL_INTERVAL_MS, PAGE_SIZE } from '../alertQueries'
+import { DELIVERY_POLL_INTERVAL_MS } from '../alertQueries'
 
 type Delivery = Schemas['AlertDelivery']
 
 const FILTER_LABELS = { '': 'Any result', missing: 'Missing', shown: 'Shown' }
 
 export function DeliveryList({ alert }: { alert: Schemas['Alert'] }): ReactElement {
-  const { searchParams, page, setPage, updateParams } = useListParams()
+  const { searchParams, page, updateParams } = useListParams()
   const state = (['missing', 'shown'] as const).find((value) => value === searchParams.get('state'))
   const isActive = alert.status === 'active'
   const params = { path: { alertId: alert.id }, query: { state, page, pageSize: PAGE_SIZE } }
@@ -90,31 +89,19 @@ export function DeliveryList({ alert }: { alert: Schemas['Alert'] }): ReactEleme
         </>
       }
     >
-      <QueryBoundary query={deliveriesQuery}>
-        {({ items, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyState
-              icon={state === 'missing' ? CircleCheck : MonitorOff}
-              title={state === 'missing' ? 'Every display showed it' : 'No display has shown it'}
-            />
-          ) : (
-            <>
-              <Table
-                label="Deliveries"
-                columns={columns}
-                items={items}
-                getItemKey={({ displayId }) => displayId}
-              />
-              <Pagination
-                page={page}
-                pageSize={PAGE_SIZE}
-                totalCount={totalCount}
-                onPageChange={setPage}
-              />
-            </>
-          )
+      <PagedTable
+        query={deliveriesQuery}
+        label="Deliveries"
+        columns={columns}
+
+        getItemKey={({ displayId }) => displayId}
+        emptyState={
+          <EmptyState
+            icon={state === 'missing' ? CircleCheck : MonitorOff}
+            title={state === 'missing' ? 'Every display showed it' : 'No display has shown it'}
+          />
         }
-      </QueryBoundary>
+      />
     </Card>
   )
 }

@@ -7,11 +7,10 @@ import {
   Card,
   EmptyState,
   Options,
-  Pagination,
+  PAGE_SIZE,
+  PagedTable,
   Pill,
-  QueryBoundary,
   Select,
-  Table,
   TitleCell,
   Toolbar,
   type Column,
@@ -19,7 +18,7 @@ import {
 import { formatNumber } from '../../../formatting'
 import { useListParams } from '../../../hooks/useListParams'
 import { formatAlertTime } from '../alertFormatting'
-import { PAGE_SIZE, useProviders } from '../alertQueries'
+import { useProviders } from '../alertQueries'
 import { AlertsFrame } from '../AlertsFrame'
 import { LogEntryDialog } from './LogEntryDialog'
 import { isOutcome, OUTCOMES } from './logOutcomes'
@@ -39,7 +38,7 @@ export function LogPage(): ReactElement {
 }
 
 function MessageLog(): ReactElement {
-  const { searchParams, page, setPage, updateParams } = useListParams()
+  const { searchParams, page, updateParams } = useListParams()
   const [openEntry, setOpenEntry] = useState<LogEntry>()
   const { data: providers = [] } = useProviders()
   const providerId = searchParams.get('providerId') ?? ''
@@ -113,32 +112,20 @@ function MessageLog(): ReactElement {
           <Options labels={{ '': 'Any result', ...OUTCOME_LABELS }} />
         </Select>
       </Toolbar>
-      <QueryBoundary query={logQuery}>
-        {({ items, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyState
-              icon={ScrollText}
-              title={outcome ? 'No message has that result' : 'No messages yet'}
-              description="Every message from a provider is listed here, with what became of it and why."
-            />
-          ) : (
-            <>
-              <Table
-                label="Provider messages"
-                columns={columns}
-                items={items}
-                getItemKey={({ id }) => id}
-              />
-              <Pagination
-                page={page}
-                pageSize={PAGE_SIZE}
-                totalCount={totalCount}
-                onPageChange={setPage}
-              />
-            </>
-          )
+      <PagedTable
+        query={logQuery}
+        label="Provider messages"
+        columns={columns}
+
+        getItemKey={({ id }) => id}
+        emptyState={
+          <EmptyState
+            icon={ScrollText}
+            title={outcome ? 'No message has that result' : 'No messages yet'}
+            description="Every message from a provider is listed here, with what became of it and why."
+          />
         }
-      </QueryBoundary>
+      />
       {openEntry && (
         <LogEntryDialog
           title={getEntryTitle(openEntry)}

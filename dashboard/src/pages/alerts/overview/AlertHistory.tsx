@@ -1,19 +1,11 @@
 import { History } from 'lucide-react'
 import type { ReactElement } from 'react'
 import type { Schemas } from '../../../api'
-import {
-  Card,
-  EmptyState,
-  Pagination,
-  QueryBoundary,
-  Table,
-  TitleCell,
-  type Column,
-} from '../../../components'
+import { Card, EmptyState, PagedTable, TitleCell, type Column } from '../../../components'
 import { formatDateTime, formatNumber } from '../../../formatting'
 import { useListParams } from '../../../hooks/useListParams'
 import { formatStatus, formatTarget } from '../alertFormatting'
-import { PAGE_SIZE, useAlerts } from '../alertQueries'
+import { useAlerts } from '../alertQueries'
 import { SeverityBadge } from '../SeverityBadge'
 
 const getAlertPath = (alert: Schemas['Alert']): string => `/alerts/${alert.id}`
@@ -42,37 +34,25 @@ const COLUMNS: Column<Schemas['Alert']>[] = [
 ]
 
 export function AlertHistory(): ReactElement {
-  const { page, setPage } = useListParams()
+  const { page } = useListParams()
   const alertsQuery = useAlerts('ended', page)
   return (
     <Card title="History" isFlush>
-      <QueryBoundary query={alertsQuery} skeletonRowCount={3}>
-        {({ items, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyState
-              icon={History}
-              title="No past alerts"
-              description="Alerts and drills appear here when they end, with proof of delivery."
-            />
-          ) : (
-            <>
-              <Table
-                label="Past alerts"
-                columns={COLUMNS}
-                items={items}
-                getItemKey={({ id }) => id}
-                getItemPath={getAlertPath}
-              />
-              <Pagination
-                page={page}
-                pageSize={PAGE_SIZE}
-                totalCount={totalCount}
-                onPageChange={setPage}
-              />
-            </>
-          )
+      <PagedTable
+        query={alertsQuery}
+        label="Past alerts"
+        columns={COLUMNS}
+
+        getItemKey={({ id }) => id}
+        getItemPath={getAlertPath}
+        emptyState={
+          <EmptyState
+            icon={History}
+            title="No past alerts"
+            description="Alerts and drills appear here when they end, with proof of delivery."
+          />
         }
-      </QueryBoundary>
+      />
     </Card>
   )
 }
