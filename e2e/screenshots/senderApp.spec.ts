@@ -4,6 +4,7 @@ import { saveScreenshot } from '../support/screenshot'
 
 const VIEWPORTS = {
   phone: { width: 390, height: 780 },
+  'phone-small': { width: 320, height: 568 },
   'phone-landscape': { width: 780, height: 360 },
   tablet: { width: 820, height: 1180 },
 }

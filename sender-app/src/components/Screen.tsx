@@ -8,29 +8,34 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Ellipse } from 'react-native-svg'
 import { usePalette } from '../theme/usePalette'
 import { TopBar, type TopBarProps } from './TopBar'
 
 const COLUMN_MAX_WIDTH_DP = 460
 const TABLET_MIN_EDGE_DP = 600
+const SCREEN_MARGIN_DP = 20
 
 interface ScreenProps extends TopBarProps {
   heading: ReactNode
   children?: ReactNode
-  /** On an upright phone these sit at the bottom, within the thumb's reach, below centred content. */
+  /** On a portrait phone these stay at the bottom, within the thumb's reach. */
   actions?: ReactNode
 }
 
-/** One column when upright; on its side, the heading moves beside the rest. */
+/**
+ * One column, except on a landscape phone, where the top bar and the heading move beside the rest.
+ * `children` keep their position in the tree, so rotating loses no typed text.
+ */
 export function Screen({ heading, children, actions, ...topBar }: ScreenProps): ReactElement {
   const palette = usePalette()
+  const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const isLandscape = width > height && width >= TABLET_MIN_EDGE_DP
-  const isTablet = Math.min(width, height) >= TABLET_MIN_EDGE_DP
-  const hasBottomActions = Boolean(actions) && !isLandscape && !isTablet
-  const actionGroup = actions && <View style={styles.actions}>{actions}</View>
+  const isWide = width >= TABLET_MIN_EDGE_DP
+  const isSplit = isWide && height < TABLET_MIN_EDGE_DP
+  const isCentered = isWide || Boolean(actions)
+  const splitHeadingStyle = [styles.headingPane, { minHeight: height - insets.top - insets.bottom }]
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.backgroundWarm }]}>
@@ -50,27 +55,27 @@ export function Screen({ heading, children, actions, ...topBar }: ScreenProps): 
         enabled={Platform.OS === 'android'}
       >
         <SafeAreaView style={styles.fill}>
-          <TopBar {...topBar} />
+          {!isSplit && <TopBar {...topBar} />}
           <ScrollView
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
+            contentContainerStyle={[
+              isSplit ? styles.split : styles.stack,
+              isCentered && styles.centered,
+            ]}
           >
-            <View
-              style={[
-                styles.body,
-                (isTablet || hasBottomActions) && styles.centered,
-                isLandscape && styles.twoColumns,
-              ]}
-            >
-              <View style={[styles.column, isLandscape && styles.half]}>{heading}</View>
-              <View style={[styles.column, isLandscape && styles.half]}>
-                {children}
-                {!hasBottomActions && actionGroup}
-              </View>
+            <View style={isSplit ? splitHeadingStyle : styles.fullWidth}>
+              {isSplit && <TopBar {...topBar} />}
+              <View style={[styles.column, isSplit && styles.paneContent]}>{heading}</View>
             </View>
-            {hasBottomActions && <View style={styles.column}>{actionGroup}</View>}
+            <View style={[styles.column, isSplit && styles.contentPane]}>
+              {children}
+              {actions && isWide && <View style={styles.actions}>{actions}</View>}
+            </View>
           </ScrollView>
+          {actions && !isWide && (
+            <View style={[styles.column, styles.actions, styles.footer]}>{actions}</View>
+          )}
         </SafeAreaView>
       </KeyboardAvoidingView>
     </View>
@@ -79,18 +84,20 @@ export function Screen({ heading, children, actions, ...topBar }: ScreenProps): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollContent: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 20,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
-  body: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', gap: spacing.lg },
+  fullWidth: { width: '100%' },
   centered: { justifyContent: 'center' },
-  twoColumns: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
-  column: { width: '100%', maxWidth: COLUMN_MAX_WIDTH_DP, gap: spacing.md },
-  half: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: COLUMN_MAX_WIDTH_DP + 2 * SCREEN_MARGIN_DP,
+    paddingHorizontal: SCREEN_MARGIN_DP,
+  },
+  stack: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  split: { flexDirection: 'row' },
+  headingPane: { alignSelf: 'flex-start', width: '50%' },
+  paneContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl },
+  contentPane: { width: '50%', paddingVertical: spacing.xs },
   actions: { gap: spacing.sm },
+  footer: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 })

@@ -67,7 +67,7 @@ function NearbyStatusRow({ nearby, onOpenSystemSettings }: FindScreenProps): Rea
         <ListRow
           icon="wifi"
           title="Looking for displays…"
-          detail="Displays on this Wi-Fi appear here."
+          detail="Stay on the room’s Wi-Fi."
           accessory={<ActivityIndicator color={accent} aria-hidden />}
         />
       )

@@ -53,7 +53,7 @@ export function CodeScreen({ target, availability, ...props }: CodeScreenProps):
 }
 
 const styles = StyleSheet.create({
-  display: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  display: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, maxWidth: '100%' },
   availability: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 })

@@ -54,7 +54,10 @@ export function PresentingScreen(props: PresentingScreenProps): ReactElement {
       {presentation.quality?.level === 'poor' ? (
         <Hint icon="wifi" text={POOR_QUALITY_ADVICE} />
       ) : (
-        <Hint icon="volume-x" text="Open any app to show it. Sound isn’t shared." />
+        <Hint
+          icon="volume-x"
+          text={isPaused ? 'Sound isn’t shared.' : 'Open any app to show it. Sound isn’t shared.'}
+        />
       )}
     </Screen>
   )

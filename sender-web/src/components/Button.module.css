@@ -27,6 +27,7 @@
   composes: button;
   border-color: var(--color-border-control);
   background: var(--color-surface);
+  color: var(--color-text);
 }
 
 .quiet {

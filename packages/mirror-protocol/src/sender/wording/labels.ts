@@ -26,7 +26,7 @@ const QUALITY_LABELS: Record<QualityLevel, StatusLabel> = {
   poor: { text: 'Poor', tone: 'error' },
 }
 
-export const POOR_QUALITY_ADVICE = 'The picture may lag. Try moving closer to the Wi-Fi.'
+export const POOR_QUALITY_ADVICE = 'The picture may lag. Check your Wi-Fi signal.'
 
 export function getQualityLabel(
   quality: ConnectionQuality | null,

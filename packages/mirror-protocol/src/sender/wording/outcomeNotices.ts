@@ -162,7 +162,7 @@ const WORDING_BY_OUTCOME: Record<Outcome, (context: Context) => Wording> = {
     icon: 'eye-off',
     tone: 'error',
     title: 'No picture arrived',
-    message: `You reached ${name}, but it received nothing to show. Make sure that what you share isn’t minimized.`,
+    message: `You reached ${name}, but it received nothing to show. Try again, and keep what you share in view.`,
   }),
 }
 
