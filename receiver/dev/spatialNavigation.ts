@@ -1,6 +1,6 @@
 export type Direction = 'up' | 'down' | 'left' | 'right'
 
-const CONTROL_SELECTOR = 'button:not([disabled]), input:not([readonly])'
+const CONTROL_SELECTOR = 'button:not([tabindex="-1"]), input'
 /** Like Android's FocusFinder, prefer a control in line with the focused one over a nearer one. */
 const CROSS_AXIS_WEIGHT = 4
 
@@ -43,14 +43,16 @@ export function moveFocus(direction: Direction): void {
 /** Stands in for `hasTVPreferredFocus`, which the app sets on the first control of each group. */
 export function startFocusRestoration(): void {
   const restoreFocus = (): void => {
-    if (!getFocusedControl()) listControls()[0]?.focus()
+    if (getFocusedControl()) return
+    if (document.activeElement instanceof HTMLButtonElement) document.activeElement.blur()
+    listControls()[0]?.focus()
   }
   // The next frame follows React's commit of the state that enables a control.
   const scheduleRestoration = (): void => void requestAnimationFrame(restoreFocus)
   new MutationObserver(scheduleRestoration).observe(document.body, {
     subtree: true,
     childList: true,
-    attributeFilter: ['disabled', 'readonly', 'aria-hidden'],
+    attributeFilter: ['tabindex', 'aria-hidden'],
   })
   document.addEventListener('focusout', scheduleRestoration)
   // A TV draws no focus outline of its own.

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, View, type StyleProp, type TextStyle } fro
 import { useIsInputActive } from './focus'
 import { Icon, type IconName } from './Icon'
 import { textStyles } from './textStyles'
+import { useSinglePress } from './useSinglePress'
 
 /** The width of the focus ring and its gap, which surround the visible pill. */
 export const FOCUS_RING_INSET = 5
@@ -35,8 +36,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const isActive = useIsInputActive()
   const [hasFocus, setHasFocus] = useState(false)
-  // A control that is disabled while focused gets no blur event.
+  // A control that stops being focusable does not always get a blur event.
   if (hasFocus && !isActive) setHasFocus(false)
+  const pressHandlers = useSinglePress(() => isActive && onPress())
   const restingColor = isDestructive ? tvColors.error : tvColors.text
   const color = hasFocus ? tvColors.onAccent : restingColor
 
@@ -44,12 +46,12 @@ export function Button({
     <Pressable
       role="button"
       aria-label={label}
-      disabled={!isActive}
-      focusable={isActive}
+      // Not `disabled`: Android applies props in no fixed order, and refuses a disabled view the focus.
+      tabIndex={isActive ? 0 : -1}
       hasTVPreferredFocus={isActive && hasPreferredFocus}
       onFocus={() => setHasFocus(true)}
       onBlur={() => setHasFocus(false)}
-      onPress={onPress}
+      {...pressHandlers}
       style={[styles.ring, hasFocus && styles.ringFocused]}
     >
       {({ pressed }) => (

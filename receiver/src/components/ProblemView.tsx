@@ -28,6 +28,6 @@ export function ProblemView({ icon, headline, advice, children }: ProblemViewPro
 }
 
 const styles = StyleSheet.create({
-  problem: { flex: 1, justifyContent: 'center', gap: spacing.md, maxWidth: 780 },
+  problem: { flex: 1, justifyContent: 'center', gap: spacing.md },
   advice: { maxWidth: 680, marginBottom: spacing.xs },
 })

@@ -19,6 +19,8 @@ export const QrCode = memo(function QrCode({ value, size, label }: QrCodeProps):
     <View role="img" aria-label={label} style={[styles.card, { padding }]}>
       <QRCode
         value={value}
+        // A screen shows no damage, and less redundancy makes the modules larger.
+        ecl="L"
         size={size - 2 * padding}
         color={tvColors.background}
         backgroundColor={tvColors.text}

@@ -47,9 +47,7 @@ export function PinPadView(props: PinPadViewProps): ReactElement {
             <Text role="heading" style={textStyles.headline}>
               Enter the admin PIN
             </Text>
-            <Text style={textStyles.body}>
-              It opens Diagnostics. An administrator sets it in the dashboard.
-            </Text>
+            <Text style={textStyles.body}>It opens Diagnostics, and is set in the dashboard.</Text>
             <View style={styles.dots} aria-label={`${digitCount} digits entered`} role="status">
               {Array.from({ length: PIN_LENGTH }, (_, index) => (
                 <View key={index} style={[styles.dot, index < digitCount && styles.dotFilled]} />

@@ -61,7 +61,7 @@ export function DefaultTemplateView(props: DefaultTemplateViewProps): ReactEleme
           </Text>
           {presenterUrl && (
             <View style={styles.status}>
-              <Icon name="cast" size={26} color={tvColors.success} />
+              <Icon name="monitor" size={26} color={tvColors.success} />
               <Text style={styles.statusText}>Ready to present</Text>
               {!props.hasFooter && <Text style={textStyles.body}>· Press OK for the code</Text>}
             </View>

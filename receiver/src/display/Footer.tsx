@@ -36,7 +36,7 @@ export function Footer({ info, isServerReachable }: FooterProps): ReactElement {
               </Text>
               <Text
                 style={[textStyles.bodyStrong, isCompact && styles.valueCompact]}
-                numberOfLines={2}
+                numberOfLines={3}
               >
                 {value}
               </Text>
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
   fields: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   fieldsCompact: { gap: spacing.md },
   field: { flexShrink: 1, gap: 2 },
-  valueCompact: { fontSize: 14, lineHeight: 17 },
-  offline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  valueCompact: { fontSize: 14, lineHeight: 16 },
+  offline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: spacing.xs },
   offlineText: { ...textStyles.control, fontSize: 12, lineHeight: 16, color: tvColors.warning },
   code: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 })

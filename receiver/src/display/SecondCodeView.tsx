@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { textStyles } from '../components/textStyles'
 
-/** Small and in a corner, because a presentation can be running beneath it. */
+/** Small and at the edge, because a presentation can be running beneath it. */
 export function SecondCodeView({ code }: { code: string }): ReactElement {
   return (
     <View role="status" style={styles.card}>
@@ -18,8 +18,8 @@ export function SecondCodeView({ code }: { code: string }): ReactElement {
 const styles = StyleSheet.create({
   card: {
     position: 'absolute',
-    right: tvLayout.marginHorizontal,
-    bottom: tvLayout.marginVertical,
+    alignSelf: 'center',
+    top: tvLayout.marginVertical,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow'
 import type { Core } from '../root/core'
 import type { ReadonlyStore } from '../root/featureContext'
 import type { FeatureStatus } from '../root/featureStatus'
@@ -11,26 +12,25 @@ export function trackDisplayState(
   subscriptionStore: ReadonlyStore<SubscriptionState>,
 ): void {
   function updateDisplayState(): void {
-    const { hasActiveAlert, presenterName } = statusStore.getState()
+    const { activeAlertCount, presenterName } = statusStore.getState()
     const { isBlocked } = subscriptionStore.getState()
-    const isMirroring = presenterName !== null
-    const state = resolveDisplayState({ hasActiveAlert, isBlocked, isMirroring })
-    const isForeground = services.foregroundState.isForeground()
-    const previous = displayStateStore.getState()
-    const hasStateChanged = state !== previous.state
-    if (
-      hasStateChanged ||
-      isBlocked !== previous.isBlocked ||
-      isForeground !== previous.isForeground
-    ) {
-      displayStateStore.setState({ state, isBlocked, isForeground })
-    }
-    if (hasStateChanged && !isForeground && (state === 'alerting' || state === 'mirroring')) {
-      services.kiosk.bringToFront()
-    }
+    const state = resolveDisplayState({
+      hasActiveAlert: activeAlertCount > 0,
+      isMirroring: presenterName !== null,
+      isBlocked,
+    })
+    const status = { state, isBlocked, isForeground: services.foregroundState.isForeground() }
+    if (!shallow(status, displayStateStore.getState())) displayStateStore.setState(status)
   }
 
-  statusStore.subscribe(updateDisplayState)
+  statusStore.subscribe((status, previous) => {
+    updateDisplayState()
+    const hasNewAlert = status.activeAlertCount > previous.activeAlertCount
+    const hasNewSession = status.presenterName !== null && previous.presenterName === null
+    if ((hasNewAlert || hasNewSession) && !services.foregroundState.isForeground()) {
+      services.kiosk.bringToFront()
+    }
+  })
   subscriptionStore.subscribe(updateDisplayState)
   services.foregroundState.onChange(updateDisplayState)
 }

@@ -60,7 +60,7 @@ export interface FeatureContext {
   setWarning(code: string, message: string | null): void
   /** Null while the display is unpaired. */
   getServerSession(): ServerSession | null
-  /** Entering `alerting` or `mirroring` already does this. */
+  /** A new alert or session already does this. */
   bringToFront(): void
 }
 

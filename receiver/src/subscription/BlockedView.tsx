@@ -19,8 +19,8 @@ export function BlockedView({ displayName, isServerReachable }: BlockedViewProps
       </Header>
       <ProblemView
         icon="pause-circle"
-        headline="This display's subscription is inactive. Contact your administrator."
-        advice="Signage and presenting resume by themselves once the subscription is renewed."
+        headline={"This display's subscription is inactive.\nContact your administrator."}
+        advice="Signage and presenting resume once it is renewed."
       />
       <View style={styles.footer}>
         {isServerReachable ? (

@@ -1,0 +1,44 @@
+import fc from 'fast-check'
+import { createTestAlert } from '../../test/alerts/testAlert'
+import { startPairedReceiver } from '../../test/receiverHarness'
+import { resolveDisplayState } from './displayState'
+
+test('the state is the highest-priority condition that holds', () => {
+  const conditions = fc.record({
+    hasActiveAlert: fc.boolean(),
+    isBlocked: fc.boolean(),
+    isMirroring: fc.boolean(),
+  })
+
+  fc.assert(
+    fc.property(conditions, ({ hasActiveAlert, isBlocked, isMirroring }) => {
+      const state = resolveDisplayState({ hasActiveAlert, isBlocked, isMirroring })
+      expect(state === 'alerting').toBe(hasActiveAlert)
+      expect(state === 'blocked').toBe(isBlocked && !hasActiveAlert)
+      expect(state === 'mirroring').toBe(isMirroring && !isBlocked && !hasActiveAlert)
+    }),
+    { seed: 1 },
+  )
+})
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with isForeground %s, an alert requests the front %d times', async (isForeground, count) => {
+  const { services } = await startPairedReceiver()
+  services.setForeground(isForeground)
+
+  services.notifier.fire({ type: 'alert:new', alert: createTestAlert(), replacedAlertIds: [] })
+
+  expect(services.kiosk.bringToFront).toHaveBeenCalledTimes(count)
+})
+
+test('a second alert requests the front again after someone left the first', async () => {
+  const { notifier, kiosk, setForeground } = (await startPairedReceiver()).services
+  notifier.fire({ type: 'alert:new', alert: createTestAlert(), replacedAlertIds: [] })
+  setForeground(false)
+
+  notifier.fire({ type: 'alert:new', alert: createTestAlert({ id: 'fire' }), replacedAlertIds: [] })
+
+  expect(kiosk.bringToFront).toHaveBeenCalledTimes(1)
+})
