@@ -38,12 +38,12 @@ const SAVED_MESSAGES: AlertMessage[] = [
     isSilent: false,
   },
   {
-    severity: 'minor',
-    headline: 'All clear',
-    instruction: 'The emergency is over. You can return to your usual activities.',
+    severity: 'moderate',
+    headline: 'Keep the hallways clear',
+    instruction: 'Stay in your room and carry on with your work until this message ends.',
     description: '',
-    durationMinutes: 5,
-    isSilent: true,
+    durationMinutes: 30,
+    isSilent: false,
   },
 ]
 

@@ -2,6 +2,7 @@ import type { CapParser } from '../cap/capParser.js'
 import { truncateAtWord } from '../cap/plainText.js'
 import { SECOND_MS } from '../platform/clock.js'
 import type { ServerContext } from '../platform/context.js'
+import { endUnlistedAlerts } from './endUnlistedAlerts.js'
 import { createFeedClient, FeedError } from './feedClient.js'
 import { createFeedReader, type FeedListing, type FeedReader } from './feedReader.js'
 import { ingestMessages } from './ingestMessages.js'
@@ -52,7 +53,9 @@ export function createFeedPoller(context: ServerContext, capParser: CapParser): 
     // The link can be changed or removed during the requests.
     const provider = isStopped ? undefined : findProvider(database, providerId)
     if (provider?.feed?.url !== url) return
-    ingestMessages(context, provider, messages, { isCompleteListing: errors.length === 0 })
+    await ingestMessages(context, provider, messages)
+    // A failed request ends nothing: an unread entry may be any of the alerts in force.
+    if (errors.length === 0) endUnlistedAlerts(context, provider, messages)
 
     const [error] = errors.toSorted((first, second) => first.message.localeCompare(second.message))
     const prefix = errors.length > 1 ? `${errors.length} entries could not be read. ` : ''

@@ -1,37 +1,50 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { publishAlertChanges } from '../alerts/alertPublisher.js'
-import { endAlert, listOpenProviderAlerts } from '../alerts/alertRepository.js'
 import { meetsMinimumSeverity } from '../alerts/alertSeverity.js'
 import { MAX_HEADLINE_LENGTH } from '../alerts/displayAlertSchemas.js'
 import { getSilentKeywords } from '../alerts/silentKeywords.js'
-import type { StoredAlert } from '../alerts/storedAlert.js'
 import type { CapMessage } from '../cap/capTypes.js'
 import { truncateAtWord } from '../cap/plainText.js'
 import { toIsoTime } from '../platform/clock.js'
 import type { ServerContext } from '../platform/context.js'
-import { setMessageWithheld } from './ledgerRepository.js'
 import { appendLogEntries } from './messageLog.js'
 import type { StoredProvider } from './providerRepository.js'
 import type { MessageResult } from './providerSchemas.js'
 import { reconcileAlerts, type MessageEffect } from './reconcileAlerts.js'
 import { registerMessage, type IngestionScope, type RegisteredMessage } from './registerMessage.js'
 
+const BATCH_SIZE = 50
 const DUPLICATE_REASON =
   'A message with this sender, identifier, sent time and type had already arrived.'
 
-interface IngestionOptions {
-  /** True when the messages are all that a polled feed lists, so that absence has a meaning. */
-  isCompleteListing: boolean
-}
-
 /**
- * Stores `capMessages`, their effects and their log entries in one transaction, and only then
- * notifies the displays. When it throws, nothing was stored or sent.
+ * Applies `capMessages` in batches, so that a long feed cannot delay other work. The order does not
+ * change the final state; newest first keeps an outdated alert from showing between two batches.
  */
-export function ingestMessages(
+export async function ingestMessages(
   context: ServerContext,
   provider: StoredProvider,
   capMessages: CapMessage[],
-  { isCompleteListing }: IngestionOptions = { isCompleteListing: false },
+): Promise<MessageResult[]> {
+  const sortedMessages = capMessages.toSorted((first, second) => second.sentAt - first.sentAt)
+  const results: MessageResult[] = []
+  for (let offset = 0; offset < sortedMessages.length; offset += BATCH_SIZE) {
+    if (offset > 0) await yieldToEventLoop()
+    results.push(
+      ...ingestBatch(context, provider, sortedMessages.slice(offset, offset + BATCH_SIZE)),
+    )
+  }
+  return results
+}
+
+/**
+ * Stores the messages, their effects and their log entries in one transaction, and only then
+ * notifies the displays. When it throws, nothing of this batch was stored or sent.
+ */
+function ingestBatch(
+  context: ServerContext,
+  provider: StoredProvider,
+  capMessages: CapMessage[],
 ): MessageResult[] {
   const { database, clock } = context
   const silentKeywords = getSilentKeywords(database, provider.organizationId)
@@ -44,11 +57,6 @@ export function ingestMessages(
     const results = messages
       .filter((message) => !provider.feed || message.novelty === 'new' || effects.has(message))
       .map((message) => createResult(message, effects.get(message)))
-    for (const alert of isCompleteListing ? endUnlistedAlerts(scope, messages) : []) {
-      changes.ended.push(alert)
-      const reason = `“${alert.headline}” is no longer in the feed, so it was ended.`
-      results.push({ outcome: 'left_feed', reason, alertId: alert.id, message: null })
-    }
     appendLogEntries(database, provider.id, results, scope.now)
     return { changes, results }
   })()
@@ -71,23 +79,6 @@ function selectPendingMessages(
         meetsMinimumSeverity(interpretation.content.severity, provider.minimumSeverity)),
   )
   return [...new Map(pendingMessages.map((message) => [message.id, message])).values()]
-}
-
-function endUnlistedAlerts(
-  { database, provider, now }: IngestionScope,
-  listedMessages: RegisteredMessage[],
-): StoredAlert[] {
-  const listedIds = new Set(listedMessages.map(({ id }) => id))
-  // A feed of recent messages drops alerts that are still in force, so their expiry decides.
-  const isAbsenceFinal = listedIds.size === 0 || provider.feed?.listsEveryActiveAlert === true
-  return listOpenProviderAlerts(database, provider.id, now).flatMap((alert) => {
-    const { messageId, hasProviderExpiry } = alert
-    if (messageId === null || listedIds.has(messageId)) return []
-    if (hasProviderExpiry && !isAbsenceFinal) return []
-    // A stale cache in front of a feed can omit an alert for one poll. It returns when listed again.
-    setMessageWithheld(database, messageId, true)
-    return endAlert(database, alert, 'left_feed', now)
-  })
 }
 
 function createResult(

@@ -30,6 +30,15 @@ export function renewKnownMessage(
   return { id: row.id, isWithheld: row.isWithheld === 1 }
 }
 
+export function listMessageIds(database: Database, providerRefs: string[]): number[] {
+  return getStatement<{ id: number }>(
+    database,
+    'SELECT id FROM cap_messages WHERE provider_ref IN (SELECT value FROM json_each(?))',
+  )
+    .all(JSON.stringify(providerRefs))
+    .map(({ id }) => id)
+}
+
 /** Returns the ID of the new row. `entry` is null for a message without effect. */
 export function insertMessage(
   database: Database,

@@ -74,7 +74,7 @@ it('ends in the same state, on the server and on a display, for any order, repet
     return [...shownAlerts.values()].sort()
   }
 
-  const applyBatches = (batches: CapOptions[][]): string[] => {
+  const applyBatches = async (batches: CapOptions[][]): Promise<string[]> => {
     database.exec('DELETE FROM alerts')
     deleteProvider(database, provider.id)
     upsertProvider(database, provider, clock.now())
@@ -82,7 +82,7 @@ it('ends in the same state, on the server and on a display, for any order, repet
     for (const batch of batches) {
       const result = parseCapDocument({ body: Buffer.from(createEmbeddingFeed(batch)) })
       if (!result.isValid) throw new Error(result.reason)
-      ingestMessages(context, provider, result.document.messages)
+      await ingestMessages(context, provider, result.document.messages)
     }
     const alerts = listOpenProviderAlerts(database, provider.id, clock.now())
     const state = alerts.map(({ headline, isSilent }) => `${headline} ${isSilent}`).sort()
@@ -90,11 +90,11 @@ it('ends in the same state, on the server and on a display, for any order, repet
     return state
   }
 
-  fc.assert(
-    fc.property(ordersArbitrary, ([messages, deliveries]) => {
-      const expectedState = applyBatches(messages.map((message) => [message]))
-      expect(applyBatches(deliveries.map((message) => [message]))).toEqual(expectedState)
-      expect(applyBatches([deliveries])).toEqual(expectedState)
+  await fc.assert(
+    fc.asyncProperty(ordersArbitrary, async ([messages, deliveries]) => {
+      const expectedState = await applyBatches(messages.map((message) => [message]))
+      expect(await applyBatches(deliveries.map((message) => [message]))).toEqual(expectedState)
+      expect(await applyBatches([deliveries])).toEqual(expectedState)
     }),
     { seed: 20270111, numRuns: 200 },
   )

@@ -36,13 +36,16 @@ export function reconcileAlerts(
   messages: RegisteredMessage[],
 ): Reconciliation {
   const { database, provider, now } = scope
+  const changes: AlertChanges = { added: [], ended: [] }
+  const effects = new Map<RegisteredMessage, MessageEffect>()
+  if (messages.length === 0) return { changes, effects }
+
   const entries = loadRelatedEntries(
     database,
     provider.id,
     messages.map(({ cap }) => cap.identifier),
   )
   const ledger = [...entries.values()]
-  const changes: AlertChanges = { added: [], ended: [] }
   const endings: Ending[] = []
 
   for (const alert of listOpenProviderAlerts(database, provider.id, now)) {
@@ -57,7 +60,6 @@ export function reconcileAlerts(
     }
   }
 
-  const effects = new Map<RegisteredMessage, MessageEffect>()
   for (const message of messages) {
     const { interpretation } = message
     const entry = entries.get(message.id)

@@ -56,7 +56,7 @@ export function registerMessage(scope: IngestionScope, cap: CapMessage): Registe
  * Includes the provider, because two links may relay one message to different locations, and the
  * status, so that a test or a drill can never mask an actual alert.
  */
-function createProviderRef(providerId: string, cap: CapMessage): string {
+export function createProviderRef(providerId: string, cap: CapMessage): string {
   const key = [providerId, cap.sender, cap.identifier, cap.sentAt, cap.messageType, cap.status]
   const digest = createHash('sha256').update(JSON.stringify(key)).digest('base64url')
   return digest.slice(0, PROVIDER_REF_LENGTH)

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import {
   linkWebhook,
   listLog,
@@ -6,7 +6,12 @@ import {
   syncAlerts,
   syncHeadlines,
 } from '../../test/alertFixtures.js'
-import { createAtomFeed, createCapXml, createEmbeddingFeed } from '../../test/capXml.js'
+import {
+  CAP_SENT_AT,
+  createAtomFeed,
+  createCapXml,
+  createEmbeddingFeed,
+} from '../../test/capXml.js'
 import { waitForEvent } from '../../test/sockets.js'
 import type { AlertNewEvent } from '../alerts/displayAlertSchemas.js'
 
@@ -85,6 +90,21 @@ describe('delivery', () => {
     const { body } = await webhook.post(createEmbeddingFeed([{ sender: '' }, {}])).expect(200)
     expect(body).toMatchObject({ results: [{ outcome: 'shown' }, { outcome: 'rejected' }] })
     expect(await syncHeadlines(display)).toEqual(['Storm warning'])
+  })
+
+  it('shows only the last of a long chain of updates, without flashing the others', async () => {
+    const { server, display, webhook } = await startWebhookScenario()
+    const emitSpy = vi.spyOn(server.context.displayGateway, 'emitToOrganization')
+    const chain = Array.from({ length: 120 }, (_, index) => ({
+      msgType: 'Update',
+      identifier: `update-${index}`,
+      referencedIdentifiers: [`update-${index - 1}`],
+      sent: CAP_SENT_AT + index,
+      info: { headline: `Update ${index}` },
+    }))
+    await webhook.post(createEmbeddingFeed(chain)).expect(200)
+    expect(await syncHeadlines(display)).toEqual(['Update 119'])
+    expect(emitSpy).toHaveBeenCalledOnce()
   })
 
   it('takes an empty feed as no alert, and ends nothing', async () => {

@@ -96,7 +96,7 @@ export function createWebhookRoutes(context: ServerContext, capParser: CapParser
           throw new ApiError(STATUS_BY_ERROR_CODE[result.code], result.code, result.reason)
         }
 
-        const results = ingestMessages(context, provider, result.document.messages)
+        const results = await ingestMessages(context, provider, result.document.messages)
         const otherResults = result.document.invalidMessageReasons.map((reason) =>
           createFailureEntry('rejected', reason),
         )

@@ -8,6 +8,9 @@ import { recordRecipients } from './deliveryRepository.js'
 import type { AlertCancelEvent, AlertNewEvent } from './displayAlertSchemas.js'
 import { getAlertStatus, isScheduled, toDisplayAlert, type StoredAlert } from './storedAlert.js'
 
+// Each can be 10,000 rows, so a burst of alerts is recorded over several ticks.
+const MAX_RECORDED_ALERT_COUNT = 3
+
 export interface AlertChanges {
   /** New or modified alerts, each with the IDs of the ended alerts that it replaces. */
   added: { alert: StoredAlert; replacedAlertIds: string[] }[]
@@ -75,9 +78,12 @@ function emitCancellations({ displayGateway }: ServerContext, alerts: StoredAler
 /** Runs after the broadcast, so that it neither delays nor fails an alert. The next tick retries. */
 function recordPendingRecipients({ database, clock, logger }: ServerContext): void {
   try {
-    for (const alert of listStartedAlertsWithoutRecipients(database, clock.now())) {
-      recordRecipients(database, alert)
-    }
+    const alerts = listStartedAlertsWithoutRecipients(
+      database,
+      clock.now(),
+      MAX_RECORDED_ALERT_COUNT,
+    )
+    for (const alert of alerts) recordRecipients(database, alert)
   } catch (error) {
     logger.error({ err: error }, 'Recording alert recipients failed')
   }

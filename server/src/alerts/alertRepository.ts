@@ -149,10 +149,15 @@ export function listAlertsCrossingBoundary(
   return selectAlerts(database, condition, { since, now })
 }
 
-export function listStartedAlertsWithoutRecipients(database: Database, now: number): StoredAlert[] {
+export function listStartedAlertsWithoutRecipients(
+  database: Database,
+  now: number,
+  limit: number,
+): StoredAlert[] {
   const condition = `${IS_OPEN} AND starts_at <= :now
-    AND NOT EXISTS (SELECT 1 FROM alert_delivery_totals WHERE alert_id = alerts.id)`
-  return selectAlerts(database, condition, { now })
+    AND NOT EXISTS (SELECT 1 FROM alert_delivery_totals WHERE alert_id = alerts.id)
+    ORDER BY starts_at DESC LIMIT :limit`
+  return selectAlerts(database, condition, { now, limit })
 }
 
 /** Deletes one alert a call, because its deliveries can be 10,000 rows. */

@@ -69,6 +69,7 @@ export const savedAlertMessageSchema = z
     description: z.string(),
     durationMinutes: z.number().int(),
     isSilent: z.boolean(),
+    hasSilentKeyword: z.boolean().describe('True makes it silent whatever isSilent says.'),
   })
   .meta({ id: 'SavedAlertMessage' })
 

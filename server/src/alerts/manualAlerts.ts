@@ -14,7 +14,7 @@ import { publishAlertChanges } from './alertPublisher.js'
 import { endAlert, findAlertByProviderRef, insertAlert } from './alertRepository.js'
 import type { AlertTarget, ManualAlert } from './alertSchemas.js'
 import { isTargetAllowed, listRecipients, type Recipient } from './alertTargets.js'
-import { containsSilentKeyword, getSilentKeywords } from './silentKeywords.js'
+import { getSilentKeywords, hasSilentKeyword } from './silentKeywords.js'
 import { isOpen, type StoredAlert } from './storedAlert.js'
 
 interface ResolvedAlert {
@@ -40,13 +40,12 @@ export function resolveManualAlert(
   const recipients = listRecipients(database, user.organizationId, target)
   if (target.kind === 'displays' && recipients.length === 0) throw createNotFoundError('display')
 
-  const texts = [input.headline, input.instruction, input.description]
   const keywords = getSilentKeywords(database, user.organizationId)
   return {
     target,
     recipients,
     areas: target.kind === 'locations' ? [...new Set(target.locations)].filter(Boolean) : [],
-    isSilent: input.isSilent || containsSilentKeyword(texts, keywords),
+    isSilent: input.isSilent || hasSilentKeyword(input, keywords),
   }
 }
 

@@ -1,10 +1,12 @@
 import { getStatement, type Database } from '../platform/database.js'
-import type { SavedAlertMessage } from './alertSchemas.js'
+import type { AlertMessage } from './alertSchemas.js'
 
-type SavedMessageRow = Omit<SavedAlertMessage, 'isSilent'> & { isSilent: number }
+export type StoredMessage = AlertMessage & { id: string }
+
+type SavedMessageRow = Omit<StoredMessage, 'isSilent'> & { isSilent: number }
 
 /** Oldest first, so that a message keeps its position on the screen. */
-export function listSavedMessages(database: Database, organizationId: string): SavedAlertMessage[] {
+export function listSavedMessages(database: Database, organizationId: string): StoredMessage[] {
   return getStatement<SavedMessageRow>(
     database,
     `SELECT id, severity, headline, instruction, description, duration_minutes AS durationMinutes,
@@ -18,7 +20,7 @@ export function listSavedMessages(database: Database, organizationId: string): S
 export function upsertSavedMessage(
   database: Database,
   organizationId: string,
-  message: SavedAlertMessage,
+  message: StoredMessage,
   now: number,
 ): void {
   getStatement(

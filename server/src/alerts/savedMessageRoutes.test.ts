@@ -19,6 +19,14 @@ it('keeps a message in its position when it changes', async () => {
   await administrator.request.get(PATH).expect(200, { items: [changed, second] })
 })
 
+it('says when a keyword makes a message silent', async () => {
+  const { administrator } = await startAlertScenario()
+  expect(await createMessage(administrator, 'Lockdown')).toMatchObject({
+    isSilent: false,
+    hasSilentKeyword: true,
+  })
+})
+
 it('deletes a message', async () => {
   const { administrator } = await startAlertScenario()
   const { id } = await createMessage(administrator, 'Shelter')

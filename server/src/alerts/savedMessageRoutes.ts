@@ -15,7 +15,9 @@ import {
   deleteSavedMessage,
   listSavedMessages,
   upsertSavedMessage,
+  type StoredMessage,
 } from './savedMessageRepository.js'
+import { getSilentKeywords, hasSilentKeyword } from './silentKeywords.js'
 
 const MAX_SAVED_MESSAGE_COUNT = 50
 const AUDIT_VERBS = { created: 'Created', updated: 'Changed', deleted: 'Deleted' }
@@ -23,17 +25,22 @@ const AUDIT_VERBS = { created: 'Created', updated: 'Changed', deleted: 'Deleted'
 const paramsSchema = z.object({ savedMessageId: idSchema })
 
 export function createSavedMessageRoutes({ database, clock, auditLog }: ServerContext): Route[] {
-  function getSavedMessage(user: OrganizationUser, savedMessageId: string): SavedAlertMessage {
+  function getSavedMessage(user: OrganizationUser, savedMessageId: string): StoredMessage {
     const messages = listSavedMessages(database, user.organizationId)
     const message = messages.find(({ id }) => id === savedMessageId)
     if (!message) throw createNotFoundError('saved message')
     return message
   }
 
+  function toSavedMessage(user: OrganizationUser, message: StoredMessage): SavedAlertMessage {
+    const keywords = getSilentKeywords(database, user.organizationId)
+    return { ...message, hasSilentKeyword: hasSilentKeyword(message, keywords) }
+  }
+
   function applyChange(
     user: OrganizationUser,
     change: keyof typeof AUDIT_VERBS,
-    message: SavedAlertMessage,
+    message: StoredMessage,
   ): SavedAlertMessage {
     database.transaction(() => {
       if (change === 'deleted') deleteSavedMessage(database, message.id)
@@ -46,7 +53,7 @@ export function createSavedMessageRoutes({ database, clock, auditLog }: ServerCo
         summary: `${AUDIT_VERBS[change]} the saved message “${message.headline}”`,
       })
     })()
-    return message
+    return toSavedMessage(user, message)
   }
 
   return [
@@ -57,7 +64,11 @@ export function createSavedMessageRoutes({ database, clock, auditLog }: ServerCo
       summary: 'List the saved alert messages',
       access: ALERT_ROLES,
       response: z.object({ items: z.array(savedAlertMessageSchema) }),
-      handle: ({ user }) => ({ items: listSavedMessages(database, user.organizationId) }),
+      handle: ({ user }) => ({
+        items: listSavedMessages(database, user.organizationId).map((message) =>
+          toSavedMessage(user, message),
+        ),
+      }),
     }),
     defineRoute({
       method: 'post',

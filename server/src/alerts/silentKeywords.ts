@@ -1,4 +1,5 @@
 import { getStatement, type Database } from '../platform/database.js'
+import type { AlertMessage } from './alertSchemas.js'
 
 const DEFAULT_SILENT_KEYWORDS = ['lockdown', 'active shooter', 'intruder']
 
@@ -19,6 +20,16 @@ export function saveSilentKeywords(
     database,
     'INSERT OR REPLACE INTO alert_settings (organization_id, silent_keywords) VALUES (?, ?)',
   ).run(organizationId, JSON.stringify(keywords))
+}
+
+export function hasSilentKeyword(
+  message: Pick<AlertMessage, 'headline' | 'instruction' | 'description'>,
+  keywords: string[],
+): boolean {
+  return containsSilentKeyword(
+    [message.headline, message.instruction, message.description],
+    keywords,
+  )
 }
 
 /**

@@ -7,6 +7,7 @@ import type { CapSource } from './parseCapDocument.js'
 
 // Nearly every real message is smaller, and parses in less time than a worker needs to start.
 const MAX_INLINE_SIZE_BYTES = 256 * 1024
+const MAX_INLINE_TAG_COUNT = 8_000
 const WORKER_TIMEOUT_MS = 20_000
 const WORKER_IDLE_TIMEOUT_MS = 120_000
 const MAX_WORKER_COUNT = 2
@@ -22,7 +23,7 @@ export function createCapParser(logger: Logger): CapParser {
 
   return {
     async parse({ body, contentType }) {
-      if (body.length <= MAX_INLINE_SIZE_BYTES) return parseCapDocument({ body, contentType })
+      if (isQuickToParse(body)) return parseCapDocument({ body, contentType })
       pool ??= createPool().on('error', (error) =>
         logger.error({ err: error }, 'CAP worker failed'),
       )
@@ -33,6 +34,14 @@ export function createCapParser(logger: Logger): CapParser {
       await pool?.destroy()
     },
   }
+}
+
+function isQuickToParse(body: Uint8Array): boolean {
+  const tagStartByte = '<'.charCodeAt(0)
+  return (
+    body.length <= MAX_INLINE_SIZE_BYTES &&
+    body.reduce((count, byte) => count + Number(byte === tagStartByte), 0) <= MAX_INLINE_TAG_COUNT
+  )
 }
 
 function createPool(): Piscina<CapSource, CapParseResult> {

@@ -4,8 +4,8 @@ import type { CapInfo, CapMessage } from './capTypes.js'
 import { truncateAtWord } from './plainText.js'
 
 const FALLBACK_HEADLINE = 'Emergency alert'
-const MAX_AREA_COUNT = 300
-const MAX_AREA_LENGTH = 2_000
+// Bounds what is broadcast to every display.
+const MAX_AREAS_LENGTH = 20_000
 
 export interface CapAlertContent {
   severity: AlertSeverity
@@ -90,9 +90,10 @@ function composeTexts(info: CapInfo): Pick<CapInfo, 'headline' | 'instruction' |
 
 function mergeAreas(infos: CapInfo[]): string[] {
   const areas = [...new Set(infos.flatMap((info) => info.areas))]
+  let totalLength = 0
   const keptAreas = areas
-    .slice(0, MAX_AREA_COUNT)
-    .map((area) => truncateAtWord(area, MAX_AREA_LENGTH))
+    .map((area) => truncateAtWord(area, MAX_AREAS_LENGTH))
+    .filter((area) => (totalLength += area.length) <= MAX_AREAS_LENGTH)
   const omittedCount = areas.length - keptAreas.length
   return omittedCount > 0 ? [...keptAreas, `and ${omittedCount} more`] : keptAreas
 }
