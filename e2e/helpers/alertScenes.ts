@@ -86,7 +86,7 @@ async function showSending(context: AlertSceneContext): Promise<void> {
   await page.getByRole('button', { name: /^Lockdown/ }).click()
   await page
     .getByRole('dialog')
-    .getByText(/\d displays/)
+    .getByText(/\d paired/)
     .waitFor()
   await inspect('confirmation')
 

@@ -70,18 +70,18 @@
 }
 
 .smallest {
-  font-size: calc(26 * var(--dp));
+  font-size: calc(30 * var(--dp));
 }
 
 .instruction {
   margin-bottom: calc(8 * var(--dp));
-  font-size: calc(28 * var(--dp));
-  font-weight: 600;
+  font-size: calc(27 * var(--dp));
+  font-weight: 500;
   line-height: 1.35;
 }
 
 .description {
-  font-size: calc(22 * var(--dp));
+  font-size: calc(21 * var(--dp));
 }
 
 .footer {

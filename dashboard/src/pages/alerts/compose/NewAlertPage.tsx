@@ -14,6 +14,7 @@ import {
 } from '../../../components'
 import { useNow } from '../../../hooks/useNow'
 import { AlertPreview } from '../AlertPreview'
+import { useSavedMessages } from '../alertQueries'
 import styles from '../Alerts.module.css'
 import { createDraftPreview, EMPTY_MESSAGE, getTargetError, type AlertDraft } from './alertDraft'
 import { MessageFields } from './MessageFields'
@@ -23,6 +24,7 @@ import { TargetFields } from './TargetFields'
 
 export function NewAlertPage(): ReactElement {
   const isExercise = useSearchParams()[0].has('drill')
+  const messagesQuery = useSavedMessages()
   return (
     <Page
       title={isExercise ? 'Run a drill' : 'Send an alert'}
@@ -33,7 +35,7 @@ export function NewAlertPage(): ReactElement {
       }
       backLink={{ to: '/alerts', label: 'Alerts' }}
     >
-      <SavedMessagePicker isExercise={isExercise} />
+      <SavedMessagePicker messagesQuery={messagesQuery} isExercise={isExercise} />
       <AlertComposer key={String(isExercise)} isExercise={isExercise} />
     </Page>
   )

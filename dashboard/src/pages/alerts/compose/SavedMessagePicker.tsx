@@ -1,18 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query'
 import { Plus } from 'lucide-react'
 import { useState, type ReactElement } from 'react'
+import type { Schemas } from '../../../api'
 import { ButtonLink, Card, QueryBoundary, Row, SecondaryText, Switch } from '../../../components'
 import { useSession } from '../../../session/useSession'
-import { getAlertAppearance } from '../alertAppearance'
-import { useSavedMessages } from '../alertQueries'
+import { getAlertAppearance, type AlertKind } from '../alertAppearance'
 import alertStyles from '../Alerts.module.css'
-import type { AlertDraft, MessageValues } from './alertDraft'
+import type { AlertDraft } from './alertDraft'
 import styles from './Compose.module.css'
 import { SendAlertDialog } from './SendAlertDialog'
 import { TargetFields } from './TargetFields'
 
+interface SavedMessagePickerProps {
+  messagesQuery: UseQueryResult<Schemas['SavedAlertMessage'][]>
+  isExercise?: boolean
+}
+
 /** One tap opens a saved message's confirmation, and a second one sends it. */
-export function SavedMessagePicker({ isExercise = false }: { isExercise?: boolean }): ReactElement {
-  const messagesQuery = useSavedMessages()
+export function SavedMessagePicker({
+  messagesQuery,
+  isExercise = false,
+}: SavedMessagePickerProps): ReactElement {
   const [draft, setDraft] = useState<AlertDraft>()
 
   return (
@@ -29,7 +37,7 @@ export function SavedMessagePicker({ isExercise = false }: { isExercise?: boolea
               {messages.map((message) => (
                 <li key={message.id}>
                   <MessageTile
-                    message={message}
+                    message={{ ...message, isExercise }}
                     onClick={() => setDraft({ ...message, isExercise, target: { kind: 'all' } })}
                   />
                 </li>
@@ -62,7 +70,7 @@ function MessageTile({
   message,
   onClick,
 }: {
-  message: MessageValues
+  message: Schemas['SavedAlertMessage'] & AlertKind
   onClick: () => void
 }): ReactElement {
   const { label, icon: Icon, style } = getAlertAppearance(message)
@@ -75,7 +83,7 @@ function MessageTile({
         <strong>{message.headline}</strong>{' '}
         <SecondaryText>
           {label}
-          {message.isSilent && ' · Silent'}
+          {(message.isSilent || message.hasSilentKeyword) && ' · Silent'}
         </SecondaryText>
       </span>
     </button>

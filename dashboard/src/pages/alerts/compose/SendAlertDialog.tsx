@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
 import { api, unwrapResponse, type Schemas } from '../../../api'
 import { ConfirmDialog, SecondaryText, Stack } from '../../../components'
-import { formatCount, formatNumber } from '../../../formatting'
+import { formatNumber } from '../../../formatting'
 import { useNow } from '../../../hooks/useNow'
 import { useSession } from '../../../session/useSession'
 import { formatLocations, formatMinutes, formatTarget } from '../alertFormatting'
@@ -86,5 +86,5 @@ function describeReach({ recipientCount, connectedCount }: Schemas['AlertPreview
   if (recipientCount === 0) return '· no display is paired there'
   const offlineCount = recipientCount - connectedCount
   const suffix = offlineCount > 0 ? `, ${formatNumber(offlineCount)} offline` : ''
-  return `· ${formatCount(recipientCount, 'display')}${suffix}`
+  return `· ${formatNumber(recipientCount)} paired${suffix}`
 }

@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { ScrollText } from 'lucide-react'
+import { ChevronRight, ScrollText } from 'lucide-react'
 import { useState, type ReactElement } from 'react'
 import { api, LIVE_POLL_INTERVAL_MS, unwrapResponse, type Schemas } from '../../../api'
 import {
-  Button,
   Card,
   EmptyState,
+  IconButton,
   Options,
   PAGE_SIZE,
   PagedTable,
@@ -71,7 +71,12 @@ function MessageLog(): ReactElement {
         </Pill>
       ),
     },
-    { header: 'Provider', width: '190px', renderCell: (entry) => entry.providerName },
+    {
+      header: 'Provider',
+      width: '190px',
+      narrowLayout: 'hidden',
+      renderCell: (entry) => entry.providerName,
+    },
     {
       header: 'Received',
       width: '140px',
@@ -80,11 +85,9 @@ function MessageLog(): ReactElement {
     {
       header: 'Actions',
       kind: 'actions',
-      width: '100px',
+      width: '64px',
       renderCell: (entry) => (
-        <Button size="small" onClick={() => setOpenEntry(entry)}>
-          Details
-        </Button>
+        <IconButton icon={ChevronRight} label="Details" onClick={() => setOpenEntry(entry)} />
       ),
     },
   ]

@@ -48,7 +48,7 @@ export function MessagesPage(): ReactElement {
     {
       header: 'Sound',
       width: '90px',
-      renderCell: (message) => (message.isSilent ? 'Silent' : 'Tone'),
+      renderCell: (message) => (message.isSilent || message.hasSilentKeyword ? 'Silent' : 'Tone'),
     },
     {
       header: 'Actions',

@@ -5,13 +5,16 @@ import type { Schemas } from '../../../api'
 import { ButtonLink, Notice, QueryBoundary, Row, SecondaryText } from '../../../components'
 import { getAlertAppearance } from '../alertAppearance'
 import { formatAlertTime, formatTarget } from '../alertFormatting'
-import { useAlerts } from '../alertQueries'
+import type { useAlerts } from '../alertQueries'
 import { DeliveryProgress } from '../DeliveryProgress'
 import { EndAlertButton } from '../EndAlertButton'
 import styles from './OpenAlerts.module.css'
 
-export function OpenAlerts(): ReactElement {
-  const alertsQuery = useAlerts('open')
+export function OpenAlerts({
+  alertsQuery,
+}: {
+  alertsQuery: ReturnType<typeof useAlerts>
+}): ReactElement {
   return (
     <QueryBoundary query={alertsQuery} skeletonRowCount={1}>
       {({ items }) =>

@@ -14,7 +14,7 @@ import {
   Row,
   Stack,
 } from '../../../components'
-import { formatCount, formatDuration } from '../../../formatting'
+import { formatDuration, formatNumber } from '../../../formatting'
 import { formatAlertTime, formatLocations } from '../alertFormatting'
 import { ProviderDialog } from './ProviderDialog'
 import { MINIMUM_SEVERITY_LABELS } from './providerLabels'
@@ -68,7 +68,7 @@ export function ProviderCard({ provider }: { provider: Provider }): ReactElement
         <DescriptionList
           entries={{
             Address: feed?.url ?? provider.webhookUrl,
-            'Shows on': `${formatLocations(provider.locations)} (${formatCount(provider.recipientCount, 'display')})`,
+            'Shows on': `${formatLocations(provider.locations)} · ${formatNumber(provider.recipientCount)} paired`,
             Severity: MINIMUM_SEVERITY_LABELS[provider.minimumSeverity],
             'Last message': lastMessageAt ? <RelativeTime timestamp={lastMessageAt} /> : 'None yet',
             'Last checked': lastPolledAt && <RelativeTime timestamp={lastPolledAt} />,

@@ -5,10 +5,12 @@ import { api, unwrapResponse, type Schemas } from '../../../api'
 import {
   Checkbox,
   ChoiceGroup,
+  Columns,
   FormDialog,
   Options,
   Radio,
   SelectField,
+  Stack,
   TextField,
 } from '../../../components'
 import { formatDuration } from '../../../formatting'
@@ -61,68 +63,77 @@ export function ProviderDialog({ provider, onClose }: ProviderDialogProps): Reac
   return (
     <FormDialog
       title={provider ? 'Edit provider' : 'Link a provider'}
+      size="large"
       form={form}
       submitLabel={provider ? 'Save provider' : 'Link provider'}
       onSubmit={saveProvider}
       onClose={onClose}
     >
-      <TextField
-        label="Name"
-        autoComplete="off"
-        error={errors.name?.message}
-        {...register('name')}
-      />
-      {!provider && (
-        <ChoiceGroup label="How alerts arrive">
-          <Radio
-            label="Webhook"
-            description="The provider posts each alert to Hallbeam. Fastest."
-            value="webhook"
-            {...kindField}
+      <Columns gap="lg">
+        <Stack>
+          <TextField
+            label="Name"
+            autoComplete="off"
+            error={errors.name?.message}
+            {...register('name')}
           />
-          <Radio
-            label="Polled feed"
-            description="Hallbeam checks a CAP, Atom or RSS address."
-            value="feed"
-            {...kindField}
-          />
-        </ChoiceGroup>
-      )}
-      {kind === 'feed' && <FeedFields initialIntervalSec={initialValues.feed.pollIntervalSec} />}
-      <ChoiceGroup label="Show its alerts on">
-        <Radio label="All displays" value="all" {...register('audience')} />
-        <Radio label="Some locations" value="locations" {...register('audience')} />
-      </ChoiceGroup>
-      {audience === 'locations' && (
-        <Controller
-          name="locations"
-          control={control}
-          rules={{
-            validate: (locations) => locations.length > 0 || 'Choose at least one location.',
-          }}
-          render={({ field, fieldState }) => (
-            <LocationPicker
-              label="Locations"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
+          {!provider && (
+            <ChoiceGroup label="How alerts arrive">
+              <Radio
+                label="Webhook"
+                description="The provider posts each alert to Hallbeam. Fastest."
+                value="webhook"
+                {...kindField}
+              />
+              <Radio
+                label="Polled feed"
+                description="Hallbeam checks a CAP, Atom or RSS address."
+                value="feed"
+                {...kindField}
+              />
+            </ChoiceGroup>
+          )}
+          {kind === 'feed' && (
+            <FeedFields initialIntervalSec={initialValues.feed.pollIntervalSec} />
+          )}
+        </Stack>
+        <Stack>
+          <ChoiceGroup label="Show its alerts on">
+            <Radio label="All displays" value="all" {...register('audience')} />
+            <Radio label="Some locations" value="locations" {...register('audience')} />
+          </ChoiceGroup>
+          {audience === 'locations' && (
+            <Controller
+              name="locations"
+              control={control}
+              rules={{
+                validate: (locations) => locations.length > 0 || 'Choose at least one location.',
+              }}
+              render={({ field, fieldState }) => (
+                <LocationPicker
+                  label="Locations"
+                  value={field.value}
+                  onChange={field.onChange}
+                  error={fieldState.error?.message}
+                />
+              )}
             />
           )}
-        />
-      )}
-      <SelectField
-        label="Severity to show"
-        hint="Alerts without a severity always show."
-        {...register('minimumSeverity')}
-      >
-        <Options labels={MINIMUM_SEVERITY_LABELS} />
-      </SelectField>
-      <SelectField
-        label="If an alert has no end time, show it for"
-        {...register('defaultDurationMinutes', { valueAsNumber: true })}
-      >
-        <Options labels={getDurationLabels(initialValues.defaultDurationMinutes)} />
-      </SelectField>
+          <SelectField
+            label="Severity to show"
+            hint="Alerts without a severity always show."
+            {...register('minimumSeverity')}
+          >
+            <Options labels={MINIMUM_SEVERITY_LABELS} />
+          </SelectField>
+          <SelectField
+            label="If an alert has no end time, show it for"
+            {...register('defaultDurationMinutes', { valueAsNumber: true })}
+          >
+            <Options labels={getDurationLabels(initialValues.defaultDurationMinutes)} />
+          </SelectField>
+        </Stack>
+      </Columns>
     </FormDialog>
   )
 }
