@@ -27,6 +27,8 @@ export class FakeDataChannel implements DataChannel {
 
 export class FakePeerConnection implements PeerConnection {
   onicecandidate: RTCPeerConnection['onicecandidate'] = null
+  onconnectionstatechange: (() => void) | null = null
+  connectionState = 'new'
   localDescription: { sdp: string } | null = null
   answerSdp = FAKE_ANSWER
   channel: FakeDataChannel | null = null

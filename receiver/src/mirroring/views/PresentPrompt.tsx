@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   area: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   card: {
     width: 420,
+    marginRight: spacing.lg,
     padding: spacing.lg,
     gap: spacing.lg,
     borderWidth: 1,

@@ -22,7 +22,7 @@ interface LabelContent {
   text: string
 }
 
-/** The banner above the stream. It draws nothing while the session simply runs. */
+/** A banner in the corner, clear of slide titles. It draws nothing while the session simply runs. */
 export function SessionLabel(props: SessionLabelProps): ReactElement | null {
   const margins = useScreenMargins()
   const content = getContent(props)
@@ -49,12 +49,13 @@ function getContent(props: SessionLabelProps): LabelContent | null {
 }
 
 const styles = StyleSheet.create({
-  area: { alignItems: 'center', pointerEvents: 'none' },
+  area: { alignItems: 'flex-start', justifyContent: 'flex-end', pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    maxWidth: '90%',
+    marginLeft: spacing.lg,
     padding: spacing.xs,
     paddingRight: spacing.lg,
     borderWidth: 1,
