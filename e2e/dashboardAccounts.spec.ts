@@ -73,9 +73,24 @@ test('an invitation works once, and removing the person ends their access', asyn
   await getButton(dashboard, 'Remove Library Desk').click()
   await getDialogButton(dashboard, 'Remove').click()
 
-  await expect(otherPage.getByRole('heading', { name: 'Sign in' })).toBeVisible()
+  await expect(otherPage.getByRole('dialog', { name: 'signed out' })).toBeVisible()
   await otherPage.goto(invitationUrl)
   await expect(otherPage.getByText('This link no longer works')).toBeVisible()
+})
+
+test('signing in again after the session ends keeps the unsaved input', async ({ dashboard }) => {
+  await dashboard.getByRole('link', { name: 'Settings' }).click()
+  await dashboard.getByLabel('Organization name').fill('Riverside District')
+  await dashboard.context().clearCookies()
+  await dashboard.keyboard.press('Enter')
+
+  await dashboard.getByLabel('Password').fill(DEMO_PASSWORD)
+  await getButton(dashboard, 'Sign in').click()
+  await getButton(dashboard, 'Save changes').click()
+
+  await expect(dashboard.getByRole('navigation', { name: 'Main' })).toContainText(
+    'Riverside District',
+  )
 })
 
 test('a reset link sets a new password', async ({ dashboard, otherPage, server }) => {

@@ -3,6 +3,7 @@ import {
   getButton,
   getDialogButton,
   getDisplayLinks,
+  installCamera,
   requestPairingCode,
   VIEWPORTS,
 } from './helpers/dashboardFleet'
@@ -14,8 +15,7 @@ const QUIET_ZONE_PX = 20
 
 test.use({ viewport: VIEWPORTS.narrow })
 
-/** Stands in for the phone's camera with a stream of the QR code that `receiver` shows. */
-async function installCamera(dashboard: Page, receiver: Page): Promise<void> {
+async function captureQrCode(receiver: Page): Promise<Buffer> {
   await readPairingCode(receiver)
   const boxes = await Promise.all(
     (await receiver.locator('svg').all()).map((svg) => svg.boundingBox()),
@@ -25,22 +25,12 @@ async function installCamera(dashboard: Page, receiver: Page): Promise<void> {
     .sort((first, second) => second.width - first.width)
   const sizePx = box.width + 2 * QUIET_ZONE_PX
   const clip = { x: box.x - QUIET_ZONE_PX, y: box.y - QUIET_ZONE_PX, width: sizePx, height: sizePx }
-  const picture = await receiver.screenshot({ clip })
-
-  await dashboard.evaluate(
-    async (bytes) => {
-      const bitmap = await createImageBitmap(new Blob([new Uint8Array(bytes)]))
-      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 })
-      setInterval(() => canvas.getContext('2d').drawImage(bitmap, 180, 100, 280, 280), 100)
-      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream()
-    },
-    [...picture],
-  )
+  return receiver.screenshot({ clip })
 }
 
 test('scanning the QR code on the TV pairs that display', async ({ dashboard, openReceiver }) => {
   const receiver = await openReceiver()
-  await installCamera(dashboard, receiver)
+  await installCamera(dashboard, await captureQrCode(receiver))
 
   await getButton(dashboard, 'Add display').click()
   await getButton(dashboard, 'Scan').click()

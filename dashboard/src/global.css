@@ -18,68 +18,83 @@
   }
 }
 
-*,
-*::before,
-*::after {
-  box-sizing: border-box;
-}
+/* Layered, so that a CSS module wins whichever chunk loads first. */
+@layer base {
+  *,
+  *::before,
+  *::after {
+    box-sizing: border-box;
+  }
 
-body {
-  margin: 0;
-  background: var(--color-background);
-  color: var(--color-text);
-  font: 400 14px/1.45 var(--font-body);
-  overflow-wrap: break-word;
-  -webkit-font-smoothing: antialiased;
-}
+  body {
+    margin: 0;
+    background: var(--color-background);
+    color: var(--color-text);
+    font: 400 14px/1.45 var(--font-body);
+    overflow-wrap: break-word;
+    -webkit-font-smoothing: antialiased;
+  }
 
-body:has(dialog[open]) {
-  overflow: hidden;
-}
+  body:has(dialog[open]) {
+    overflow: hidden;
+  }
 
-:where(h1, h2, h3, p, ul, ol, dl, dd, figure) {
-  margin: 0;
-}
+  h1,
+  h2,
+  h3,
+  p,
+  ul,
+  ol,
+  dl,
+  dd,
+  figure {
+    margin: 0;
+  }
 
-:where(h1, h2) {
-  font-family: var(--font-headline);
-  font-weight: 500;
-  line-height: 1.2;
-}
+  h1,
+  h2 {
+    font-family: var(--font-headline);
+    font-weight: 500;
+    line-height: 1.2;
+  }
 
-:where(h3) {
-  font-size: 14px;
-  font-weight: 600;
-}
+  h3 {
+    font-size: 14px;
+    font-weight: 600;
+  }
 
-:where(strong) {
-  font-weight: 600;
-}
+  strong {
+    font-weight: 600;
+  }
 
-:where(a) {
-  color: var(--color-accent);
-  text-underline-offset: 2px;
-}
+  a {
+    color: var(--color-accent);
+    text-underline-offset: 2px;
+  }
 
-:where(button, input, select, textarea) {
-  color: inherit;
-  font: inherit;
-}
+  button,
+  input,
+  select,
+  textarea {
+    color: inherit;
+    font: inherit;
+  }
 
-:where(fieldset) {
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
-}
+  fieldset {
+    min-width: 0;
+    margin: 0;
+    padding: 0;
+    border: 0;
+  }
 
-:where(.lucide) {
-  flex: none;
-}
+  .lucide {
+    flex: none;
+  }
 
-:where(:focus-visible) {
-  outline: var(--focus-outline);
-  outline-offset: 2px;
+  :focus-visible {
+    outline: var(--focus-outline);
+    outline-offset: 2px;
+  }
 }
 
 .visually-hidden {

@@ -52,3 +52,20 @@ export async function acceptInvitation(
   await getButton(page, 'Create account').click()
   await page.getByRole('navigation', { name: 'Main' }).waitFor()
 }
+
+/** Stands in for a phone's camera with a gray stream that has `picture`, if any, at its center. */
+export async function installCamera(page: Page, picture?: Buffer): Promise<void> {
+  await page.evaluate(
+    async (bytes) => {
+      const bitmap = bytes && (await createImageBitmap(new Blob([new Uint8Array(bytes)])))
+      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 })
+      const context = Object.assign(canvas.getContext('2d')!, { fillStyle: 'gray' })
+      setInterval(() => {
+        context.fillRect(0, 0, canvas.width, canvas.height)
+        if (bitmap) context.drawImage(bitmap, 180, 100, 280, 280)
+      }, 100)
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream()
+    },
+    picture && [...picture],
+  )
+}

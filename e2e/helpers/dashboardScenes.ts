@@ -9,6 +9,7 @@ import {
   getButton,
   getDialogButton,
   getDisplayLinks,
+  installCamera,
   readAccountLink,
   requestPairingCode,
 } from './dashboardFleet'
@@ -55,6 +56,11 @@ const SCENE_GROUPS: Record<string, SceneGroup> = {
       await inspect('not-found')
       await openPage(context, '/displays', 'No displays yet')
       await getButton(page, 'Add display').click()
+      await installCamera(page)
+      await getButton(page, 'Scan').click()
+      await page.getByText('Point the camera').waitFor()
+      await inspect('add-display-scanning')
+      await getButton(page, 'Type it').click()
       await page.getByLabel('Pairing code').fill('k7m 4qx')
       await page.getByLabel('Name', { exact: true }).fill('Room 204')
       await getButton(page, 'Pair display').click()
@@ -134,6 +140,11 @@ const SCENE_GROUPS: Record<string, SceneGroup> = {
       const invitationUrl = await readAccountLink(page, serverUrl)
       await inspect('invitation-link')
       await page.context().clearCookies()
+      await page.evaluate(() =>
+        document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+      )
+      await page.getByText('You’ve been signed out').waitFor()
+      await inspect('session-ended')
       await page.goto(invitationUrl)
       await page.getByLabel('Your name').waitFor()
       await inspect('invitation')

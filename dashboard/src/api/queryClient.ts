@@ -7,7 +7,7 @@ export const LIVE_POLL_INTERVAL_MS = 5000
 const RECONNECT_INTERVAL_MS = 5000
 
 export function createQueryClient(): QueryClient {
-  // A 401 means that the session may have ended; refetching it redirects to the sign-in page.
+  // A 401 means that the session may have ended; refetching it brings up the sign-in form.
   function recheckSession(error: Error): void {
     if (hasErrorStatus(error, 401)) {
       void queryClient.invalidateQueries({ queryKey: SESSION_QUERY_KEY })

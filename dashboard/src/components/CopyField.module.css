@@ -6,5 +6,4 @@
 .row > input {
   font-family: var(--font-monospace);
   font-size: 13px;
-  text-overflow: ellipsis;
 }

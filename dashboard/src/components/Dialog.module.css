@@ -15,6 +15,10 @@
   background: rgb(37 35 31 / 45%);
 }
 
+.opaque::backdrop {
+  background: var(--color-background);
+}
+
 .large {
   width: 800px;
 }

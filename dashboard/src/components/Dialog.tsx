@@ -9,14 +9,24 @@ export interface DialogProps {
   title: string
   description?: ReactNode
   size?: 'medium' | 'large'
+  /** Hides the page behind the dialog. */
+  hasOpaqueBackdrop?: boolean
   onClose: () => void
   children?: ReactNode
 }
 
-const INITIAL_FOCUS_SELECTOR = '[data-autofocus], input:not([type=file]), select, textarea'
+const INITIAL_FOCUS_SELECTOR =
+  '[data-autofocus], input:not([type=file], [readonly]), select, textarea'
 
 /** A modal that is open while it is mounted. The browser traps and restores the focus. */
-export function Dialog({ title, description, size, onClose, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  description,
+  size,
+  hasOpaqueBackdrop,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
   const dialogRef = useRef<HTMLDialogElement>(null)
   const id = useId()
 
@@ -31,7 +41,11 @@ export function Dialog({ title, description, size, onClose, children }: DialogPr
   return createPortal(
     <dialog
       ref={dialogRef}
-      className={clsx(styles.dialog, size === 'large' && styles.large)}
+      className={clsx(
+        styles.dialog,
+        size === 'large' && styles.large,
+        hasOpaqueBackdrop && styles.opaque,
+      )}
       aria-labelledby={`${id}-title`}
       aria-describedby={description ? `${id}-description` : undefined}
       onSubmit={(event) => event.stopPropagation()}

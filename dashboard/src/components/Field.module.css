@@ -34,6 +34,10 @@
   font-size: var(--control-font-size);
 }
 
+input.control {
+  text-overflow: ellipsis;
+}
+
 .control:focus-visible {
   outline-offset: -1px;
 }

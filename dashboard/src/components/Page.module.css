@@ -55,6 +55,10 @@
     line-height: 32px;
   }
 
+  .heading > p {
+    margin-top: var(--space-xxs);
+  }
+
   .actions {
     flex-basis: 100%;
   }

@@ -12,6 +12,7 @@
 
 .dirty {
   position: sticky;
+  z-index: 10;
   bottom: var(--space-sm);
   padding: var(--space-sm) var(--space-sm) var(--space-sm) var(--space-md);
   border: 1px solid var(--color-border);

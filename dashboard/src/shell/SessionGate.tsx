@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { Navigate, useLocation } from 'react-router'
 import { QueryBoundary } from '../components'
+import { SessionEndedDialog } from '../pages/account/SessionEndedDialog'
 import { useSessionQuery } from '../session/sessionQuery'
 import { SessionContext, useSession } from '../session/useSession'
 import { getHomePath } from './navigation'
@@ -11,11 +12,14 @@ import { StandaloneLayout } from './StandaloneLayout'
 export function SessionGate(): ReactElement | null {
   const sessionQuery = useSessionQuery()
   const { pathname, search } = useLocation()
+  const [lastSession, setLastSession] = useState(sessionQuery.data)
+  if (sessionQuery.data && sessionQuery.data !== lastSession) setLastSession(sessionQuery.data)
 
-  if (sessionQuery.data) {
+  if (lastSession) {
     return (
-      <SessionContext value={sessionQuery.data}>
-        <Shell />
+      <SessionContext value={lastSession}>
+        <Shell key={lastSession.user.id} />
+        {sessionQuery.data === null && <SessionEndedDialog email={lastSession.user.email} />}
       </SessionContext>
     )
   }

@@ -34,7 +34,7 @@ export function Shell(): ReactElement {
       <main id="main" ref={mainRef} tabIndex={-1} className={styles.main}>
         <OfflineBanner />
         <SubscriptionBanner />
-        {user.role === 'administrator' && <FailingFeedBanner />}
+        {user.role !== 'operator' && <FailingFeedBanner />}
         {canOpenPath(user.role, pathname) ? <Outlet /> : <ForbiddenPage />}
       </main>
       <ScrollRestoration />

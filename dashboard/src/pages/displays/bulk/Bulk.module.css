@@ -1,6 +1,7 @@
 /* Before the table in tab order but drawn after it, so that its appearance moves no row. */
 .bulkBar {
   position: sticky;
+  z-index: 10;
   bottom: 0;
   order: 1;
   padding: 10px 14px;

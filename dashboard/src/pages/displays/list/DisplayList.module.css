@@ -2,6 +2,10 @@
   margin-left: auto;
 }
 
+.playlistName {
+  overflow-wrap: anywhere;
+}
+
 @media (min-width: 721px) {
   div.narrowOnly {
     display: none;

@@ -11,6 +11,7 @@ import {
 } from '../../../components'
 import { formatCount } from '../../../formatting'
 import { AppVersion, StatusPill } from '../DisplayCells'
+import styles from './DisplayList.module.css'
 import type { Selection } from './useSelection'
 
 type DisplayListItem = Schemas['DisplayListItem']
@@ -44,7 +45,12 @@ export const DISPLAY_COLUMNS: Column<DisplayListItem>[] = [
     sortKey: 'playlist',
     width: '18%',
     narrowLayout: 'hidden',
-    renderCell: ({ playlistName }) => playlistName ?? <SecondaryText>None</SecondaryText>,
+    renderCell: ({ playlistName }) =>
+      playlistName ? (
+        <span className={styles.playlistName}>{playlistName}</span>
+      ) : (
+        <SecondaryText>None</SecondaryText>
+      ),
   },
   {
     header: 'Version',
