@@ -1,4 +1,5 @@
 import { isValidConnectionName, resolveDisplay } from '@hallbeam/mirror-protocol/sender'
+import { useDisplayLookup } from '@hallbeam/mirror-protocol/sender/react'
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
@@ -8,7 +9,6 @@ import { checkServerAddress } from '../settings/appSettings'
 import { CodeScreen } from './CodeScreen'
 import { InvalidLinkScreen } from './InvalidLinkScreen'
 import { SessionScreen } from './SessionScreen'
-import { useDisplayLookup } from './useDisplayLookup'
 import { useSessionEffects } from './useSessionEffects'
 
 /** `/connect?server=&display=`, which any app or page can open. */

@@ -3,13 +3,13 @@ import {
   getQualityLabel,
   type Presentation,
 } from '@hallbeam/mirror-protocol/sender'
+import { useNow } from '@hallbeam/mirror-protocol/sender/react'
 import { spacing, type Palette } from '@hallbeam/theme'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../components/AppText'
 import { Card } from '../components/Card'
 import { usePalette } from '../theme/usePalette'
-import { useNow } from './useNow'
 
 export function SessionFacts({ presentation }: { presentation: Presentation }): ReactElement {
   const { startedAtMs, quality, isReconnecting, code } = presentation

@@ -3,12 +3,12 @@ import {
   getTakeoverNotice,
   type TakeoverRequest,
 } from '@hallbeam/mirror-protocol/sender'
+import { useNow } from '@hallbeam/mirror-protocol/sender/react'
 import type { ReactElement } from 'react'
 import { Button } from '../components/Button'
 import { Heading } from '../components/Heading'
 import { Hint } from '../components/Hint'
 import { Screen } from '../components/Screen'
-import { useNow } from './useNow'
 
 interface TakeoverScreenProps {
   request: TakeoverRequest

@@ -3,8 +3,8 @@ import {
   getQualityLabel,
   type Presentation,
 } from '@hallbeam/mirror-protocol/sender'
+import { useNow } from '@hallbeam/mirror-protocol/sender/react'
 import type { ReactElement } from 'react'
-import { useNow } from '../hooks/useNow'
 import styles from './SessionFacts.module.css'
 
 export function SessionFacts({ presentation }: { presentation: Presentation }): ReactElement {

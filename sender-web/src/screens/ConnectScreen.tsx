@@ -1,4 +1,5 @@
 import { getConnectionNameError, type Preferences } from '@hallbeam/mirror-protocol/sender'
+import { useDisplayLookup } from '@hallbeam/mirror-protocol/sender/react'
 import { Lock, ScreenShare } from 'lucide-react'
 import { useRef, useState, type ReactElement } from 'react'
 import { Button } from '../components/Button'
@@ -8,7 +9,6 @@ import { DisplayField } from '../components/DisplayField'
 import { Heading } from '../components/Heading'
 import { ShareOptions } from '../components/ShareOptions'
 import { useCodeEntry } from '../hooks/useCodeEntry'
-import { useDisplayLookup } from '../hooks/useDisplayLookup'
 
 interface ConnectScreenProps {
   serverUrl: string

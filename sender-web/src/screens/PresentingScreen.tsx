@@ -8,6 +8,7 @@ import {
   type Sender,
   type TakeoverRequest,
 } from '@hallbeam/mirror-protocol/sender'
+import { useNow } from '@hallbeam/mirror-protocol/sender/react'
 import { AppWindow, Pause, Play, ScreenShareOff, Volume2, Wifi } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { Button, ButtonRow } from '../components/Button'
@@ -15,7 +16,6 @@ import { Card, Footnote } from '../components/Card'
 import { ContentModePicker } from '../components/ContentModePicker'
 import { Heading } from '../components/Heading'
 import { SessionFacts } from '../components/SessionFacts'
-import { useNow } from '../hooks/useNow'
 
 interface PresentingScreenProps {
   displayName: string

@@ -10,7 +10,7 @@ describe('the offer', () => {
 
     await sender.start(TARGET, '4827')
 
-    const [{ url, headers }] = network.listRequests('POST')
+    const { url, headers } = network.listRequests('POST')[0]!
     expect(url.origin + url.pathname).toBe(`${SERVER_URL}/whip/room204`)
     expect(Object.fromEntries(url.searchParams)).toEqual({
       senderName: 'Lab cart & 2',
@@ -94,7 +94,7 @@ describe('a refused code', () => {
     await sender.start(TARGET, '4827')
 
     expect(device.captures).toHaveLength(1)
-    expect(device.peer.senders.video.track).toBe(device.capture.videoTrack)
+    expect(device.peer.senders.video?.track).toBe(device.capture.videoTrack)
   })
 
   test('asks for a new capture if the first was stopped meanwhile', async () => {
@@ -102,7 +102,7 @@ describe('a refused code', () => {
     network.respond = () => createRefusal(401, 'wrong_code')
     await sender.start(TARGET, '0000')
 
-    device.capture.videoTrack.onended()
+    device.capture.videoTrack.onended?.()
     expect(getState().phase).toBe('codeRefused')
     await sender.start(TARGET, '4827')
 

@@ -1,7 +1,7 @@
 export type { ConnectionQuality, QualityLevel } from './connectionQuality'
 export type * from './device'
 export * from './displayLink'
-export * from './displayLookup'
+export type { DisplayLookup } from './displayLookup'
 export * from './encoderSettings'
 export * from './formRules'
 export { SenderError, type Outcome } from './outcome'

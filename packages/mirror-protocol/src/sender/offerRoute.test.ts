@@ -1,10 +1,15 @@
 import { expect, test, vi } from 'vitest'
-import { createRefusal, neverRespond, respondAsIdleDisplay } from './test/fakeNetwork'
+import {
+  createRefusal,
+  neverRespond,
+  respondAsIdleDisplay,
+  type Responder,
+} from './test/fakeNetwork'
 import { createTestSender, LAN_URL, SERVER_URL, TARGET } from './test/testSender'
 
 const KNOWN_TARGET = { ...TARGET, lanUrl: LAN_URL }
 
-function setUpRoutes(respondAsServer, respondAsLan = respondAsIdleDisplay) {
+function setUpRoutes(respondAsServer: Responder, respondAsLan: Responder = respondAsIdleDisplay) {
   const testSender = createTestSender()
   const { network } = testSender
   network.respond = (request) =>

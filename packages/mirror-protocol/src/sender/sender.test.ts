@@ -9,10 +9,10 @@ describe('pausing', () => {
     await startPresenting()
 
     await sender.setPaused(true)
-    expect(device.peer.senders.video.track).toBeNull()
+    expect(device.peer.senders.video?.track).toBeNull()
     await sender.setPaused(false)
 
-    expect(device.peer.senders.video.track).toBe(device.capture.videoTrack)
+    expect(device.peer.senders.video?.track).toBe(device.capture.videoTrack)
     expect(device.peer.sentMessages).toEqual([
       { type: 'pause', isPaused: true },
       { type: 'pause', isPaused: false },
@@ -27,13 +27,13 @@ describe('pausing', () => {
     await sender.changeSource()
     await sender.setContentMode('video')
 
-    expect(device.peer.senders.video.track).toBeNull()
+    expect(device.peer.senders.video?.track).toBeNull()
   })
 
   test('ends the session if the track cannot be removed', async () => {
     const { sender, device, getState, startPresenting } = createTestSender()
     await startPresenting()
-    device.peer.senders.video.replaceTrack = () => Promise.reject(new Error())
+    device.peer.senders.video!.replaceTrack = () => Promise.reject(new Error())
 
     await sender.setPaused(true)
 
@@ -49,7 +49,7 @@ describe('changing the source', () => {
     await sender.changeSource()
 
     expect(device.captures.map((capture) => capture.isReleased)).toEqual([true, false])
-    expect(device.peer.senders.video.track).toBe(device.capture.videoTrack)
+    expect(device.peer.senders.video?.track).toBe(device.capture.videoTrack)
   })
 
   test('keeps presenting when the picker is dismissed', async () => {
@@ -73,7 +73,7 @@ describe('changing the source', () => {
     await sender.changeSource()
 
     expect(getState()).toMatchObject({ presentation: { soundStatus: 'shared' } })
-    expect(device.peer.senders.audio.track).toBe(device.capture.audioTrack)
+    expect(device.peer.senders.audio?.track).toBe(device.capture.audioTrack)
   })
 })
 
@@ -86,7 +86,7 @@ describe('the content mode', () => {
 
     const { contentHint, degradationPreference } = ENCODER_SETTINGS.video
     expect(device.capture.videoTrack.contentHint).toBe(contentHint)
-    expect(device.peer.senders.video.parameters).toMatchObject({ degradationPreference })
+    expect(device.peer.senders.video?.parameters).toMatchObject({ degradationPreference })
   })
 
   test('is left alone on a device that does not support it', async () => {
@@ -95,7 +95,7 @@ describe('the content mode', () => {
 
     await startPresenting()
 
-    expect(device.peer.senders.video.parameters).toEqual({ encodings: [{}] })
+    expect(device.peer.senders.video?.parameters).toEqual({ encodings: [{}] })
   })
 })
 

@@ -22,19 +22,19 @@ test('the first candidate is sent at once, and those found meanwhile in one requ
   const { device, network, startPresenting } = createTestSender()
   await startPresenting()
 
-  for (const port of [5001, 5002, 5003]) device.peer.onicecandidate(createCandidateEvent(port))
+  for (const port of [5001, 5002, 5003]) device.peer.onicecandidate?.(createCandidateEvent(port))
   await vi.advanceTimersByTimeAsync(0)
 
   const patches = network.listRequests('PATCH')
   expect(patches.map(({ body }) => body.match(/500\d/g))).toEqual([['5001'], ['5002', '5003']])
-  expect(patches[0].url.href).toBe(`${SERVER_URL}/whip/room204/session`)
-  expect(patches[0].headers.get('If-Match')).toBe('"first"')
+  expect(patches[0]?.url.href).toBe(`${SERVER_URL}/whip/room204/session`)
+  expect(patches[0]?.headers.get('If-Match')).toBe('"first"')
 })
 
 test.each([
   ['connecting', 'no_network_path'],
   ['connected', 'no_picture'],
-])('a %s peer that never gets on screen ends as %s', async (connectionState, outcome) => {
+] as const)('a %s peer that never gets on screen ends as %s', async (connectionState, outcome) => {
   const { sender, device, network, getState } = createTestSender()
   await sender.start(TARGET, '4827')
   device.peer.changeState(connectionState)
@@ -87,13 +87,13 @@ describe('a network drop', () => {
 
     device.peer.changeState('disconnected')
     await vi.advanceTimersByTimeAsync(0)
-    device.peer.onicecandidate(createCandidateEvent(5001))
+    device.peer.onicecandidate?.(createCandidateEvent(5001))
 
     const [restart, trickle] = network.listRequests('PATCH')
-    expect(restart.headers.get('If-Match')).toBe('*')
+    expect(restart?.headers.get('If-Match')).toBe('*')
     expect(device.peer.remoteSdp).toContain('a=ice-ufrag:moved')
-    expect(trickle.headers.get('If-Match')).toBe('"second"')
-    expect(trickle.body).toContain('a=ice-ufrag:restarted')
+    expect(trickle?.headers.get('If-Match')).toBe('"second"')
+    expect(trickle?.body).toContain('a=ice-ufrag:restarted')
   })
 })
 
@@ -116,7 +116,7 @@ describe('ending', () => {
     const { device, getState, startPresenting } = createTestSender()
     await startPresenting()
 
-    device.capture.videoTrack.onended()
+    device.capture.videoTrack.onended?.()
 
     expect(getState()).toMatchObject({ phase: 'ended', outcome: 'sender_stop' })
   })

@@ -20,7 +20,10 @@ export const LONGEST_DISPLAY = createDisplay(
   'Performing Arts Center Auditorium, West Wing Mezzanine Lobby 7K2',
 )
 
-function createPresentingState(changes: Partial<Presentation>, display = target): ActiveState {
+function createPresentingState(
+  changes: Partial<Presentation>,
+  display = target,
+): Extract<SenderState, { phase: 'presenting' }> {
   const presentation: Presentation = {
     startedAtMs: Date.now() - 754_000,
     code: '4827',

@@ -4,10 +4,10 @@ export interface RecordedRequest {
   method: string
   url: URL
   headers: Headers
-  body: unknown
+  body: string
 }
 
-type Responder = (request: RecordedRequest) => Response | Promise<Response>
+export type Responder = (request: RecordedRequest) => Response | Promise<Response>
 
 export function createAnswer(headers: Record<string, string> = {}): Response {
   return new Response(createSdp('display'), {
@@ -46,7 +46,7 @@ export class FakeNetwork {
         method: init.method ?? 'GET',
         url: new URL(typeof input === 'string' ? input : input.url),
         headers: new Headers(init.headers),
-        body: init.body,
+        body: String(init.body ?? ''),
       }
       this.requests.push(request)
       Promise.resolve(this.respond(request)).then(resolve, reject)

@@ -1,4 +1,4 @@
-import { scheduleDisplayLookup, type DisplayLookup } from '@hallbeam/mirror-protocol/sender'
+import { scheduleDisplayLookup, type DisplayLookup } from '../displayLookup'
 import { useEffect, useState } from 'react'
 
 /** Null until the server has answered for exactly this name. */

@@ -1,0 +1,2 @@
+export * from './useDisplayLookup'
+export * from './useNow'
