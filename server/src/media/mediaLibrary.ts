@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto'
 import { createWriteStream } from 'node:fs'
 import { writeFile } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
+import { findUserByEmail } from '../accounts/userRepository.js'
 import type { AuditEvent } from '../platform/auditLog.js'
 import type { ServerContext } from '../platform/context.js'
-import { ApiError } from '../platform/errors.js'
+import { ApiError, createForbiddenError } from '../platform/errors.js'
 import type { OrganizationUser } from '../platform/principals.js'
-import { listNames } from './listNames.js'
 import { isDiskFullError } from './diskSpace.js'
+import { listNames } from './listNames.js'
 import * as repository from './mediaRepository.js'
 import type { MediaAsset, MediaLibraryEntry } from './mediaSchemas.js'
 import { createMediaStorage, type Staging } from './mediaStorage.js'
 import { createMediaProcessor } from './processing/mediaProcessor.js'
+import { SIGNAGE_ROLES } from './signageAccess.js'
 import { createDiskFullError, createUploadCapacity } from './uploadCapacity.js'
 
 export interface Upload {
@@ -63,6 +65,13 @@ export function createMediaLibrary(
     })()
   }
 
+  /** A user can be removed or given another role during the minutes that an upload takes. */
+  function assertStillAuthorized({ id, email }: OrganizationUser): void {
+    const currentUser = findUserByEmail(database, email)
+    const hasRole = SIGNAGE_ROLES.some((role) => role === currentUser?.role)
+    if (currentUser?.id !== id || !hasRole) throw createForbiddenError()
+  }
+
   function processStagedFile(staging: Staging, fileName: string) {
     return processor.processUpload({
       fileName,
@@ -77,6 +86,7 @@ export function createMediaLibrary(
     await storage.runChange(id, async (staging) => {
       await pipeline(chunks, createWriteStream(staging.getPath('file')))
       const properties = await processStagedFile(staging, fileName)
+      assertStillAuthorized(user)
       await staging.publish('file')
       if (properties.kind === 'image') await staging.publish('thumbnail')
       const asset = { ...properties, id, organizationId, fileName, createdAt: clock.now() }

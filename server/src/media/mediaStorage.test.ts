@@ -9,6 +9,7 @@ import { json } from 'node:stream/consumers'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { readFixture, sendUpload, startSignageServer, uploadFile } from '../../test/signage.js'
 import type { TestUser } from '../../test/testServer.js'
+import { deleteUser } from '../accounts/userRepository.js'
 import { getAvailableBytes } from './diskSpace.js'
 
 vi.mock('./diskSpace.js', { spy: true })
@@ -104,6 +105,18 @@ describe('orphaned files', () => {
     await expect.poll(listStoredFiles).toEqual([])
     const sendPhoto = () => sendUpload(editor, 'a.heic', readFixture('photo.heic'))
     await expect.poll(async () => (await sendPhoto()).status, { timeout: 20_000 }).toBe(201)
+  })
+
+  it('an upload is discarded when its user is removed meanwhile', async () => {
+    const { server, editor, listStoredFiles } = await startSignageServer()
+    const freeBox = Buffer.from('\0\0\0\x08free')
+    const sizeBytes = readFixture('h264-aac.mp4').length + freeBox.length
+    const request = beginUpload(server.url, editor, sizeBytes)
+    await expect.poll(listStoredFiles).not.toEqual([])
+
+    deleteUser(server.context.database, editor.id)
+    expect(await readRefusal(request.end(freeBox))).toEqual([403, 'forbidden'])
+    expect(listStoredFiles()).toEqual([])
   })
 
   it('a start removes what a crash left between storing a file and committing its row', async () => {

@@ -14,6 +14,8 @@ const CHECKSUM_CHUNK_BYTES = 1024 * 1024
 // Every file is read once, and one libvips thread for each task leaves the other cores to alerts.
 sharp.cache(false)
 sharp.concurrency(1)
+// libheif prints plain text about a damaged file, which would break the server's JSON log.
+console.log = () => undefined
 
 export interface ProcessingTask {
   fileName: string
