@@ -130,6 +130,12 @@
   white-space: nowrap;
 }
 
+@media (max-width: 720px), (hover: none) {
+  .dropHint {
+    display: none;
+  }
+}
+
 @media (max-width: 720px) {
   .storage {
     flex: 1 1 40%;

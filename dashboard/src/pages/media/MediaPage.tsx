@@ -121,7 +121,12 @@ export function MediaPage(): ReactElement {
       {(openFileChooser) => (
         <Page
           title="Media"
-          description="Images and videos for your playlists. Drop files here to upload them."
+          description={
+            <>
+              Images and videos for your playlists.{' '}
+              <span className={styles.dropHint}>Drop files here to upload them.</span>
+            </>
+          }
           actions={
             <Button variant="primary" icon={Upload} onClick={openFileChooser}>
               Upload

@@ -47,7 +47,8 @@ export function DeletePlaylistDialog({
             <li key={display.id}>
               <Monitor size={16} />
               <span>
-                {display.name} <SecondaryText>{display.location}</SecondaryText>
+                {display.name}
+                {display.location && <SecondaryText> · {display.location}</SecondaryText>}
               </span>
             </li>
           ))}

@@ -1,8 +1,9 @@
 .workspace {
   display: grid;
-  grid-template-columns: minmax(320px, 360px) minmax(0, 1fr);
+  grid-template-columns: clamp(304px, 34%, 360px) minmax(0, 1fr);
   align-items: start;
   gap: 20px;
+  scroll-margin-top: var(--space-md);
 }
 
 .listCard {

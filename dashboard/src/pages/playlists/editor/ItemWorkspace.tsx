@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useRef,
   useState,
   useSyncExternalStore,
   type Dispatch,
@@ -40,6 +41,7 @@ export function ItemWorkspace({ draft, dispatch }: ItemWorkspaceProps): ReactEle
   )
   const [openedSource, setOpenedSource] = useState<ItemSource>()
   const [isItemOpen, setIsItemOpen] = useState(false)
+  const workspaceRef = useRef<HTMLDivElement>(null)
   const { items } = draft.content
   const selectedItem = items.find(({ id }) => id === draft.selectedItemId)
   const remainingCount = LIMITS.PlaylistInput.items - items.length
@@ -50,6 +52,10 @@ export function ItemWorkspace({ draft, dispatch }: ItemWorkspaceProps): ReactEle
     (itemId: string) => {
       dispatch({ type: 'select', itemId })
       setIsItemOpen(isNarrow)
+      // Otherwise the first fields of the item would open behind the sticky preview.
+      const workspace = workspaceRef.current
+      if (!isNarrow && workspace && workspace.getBoundingClientRect().top < 0)
+        workspace.scrollIntoView()
     },
     [dispatch, isNarrow],
   )
@@ -81,7 +87,7 @@ export function ItemWorkspace({ draft, dispatch }: ItemWorkspaceProps): ReactEle
           <AddItemButtons isLarge onAdd={startAdding} />
         </Card>
       ) : (
-        <div className={styles.workspace}>
+        <div ref={workspaceRef} className={styles.workspace}>
           <Card isFlush className={styles.listCard}>
             <div className={styles.listHeader}>
               {remainingCount > 0 ? (

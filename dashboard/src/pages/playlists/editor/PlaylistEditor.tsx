@@ -91,7 +91,7 @@ export function PlaylistEditor({ playlist, isDeleted }: PlaylistEditorProps): Re
           <IconButton
             icon={Trash2}
             label="Delete playlist"
-            variant="secondary"
+            variant="dangerOutline"
             onClick={() => setOpenDialog('delete')}
           />
           <Button
