@@ -109,3 +109,18 @@ test('Back leaves the server address screen and keeps the code', async ({ openRe
   await expect(getButton(page, 'Change server')).toBeFocused()
   expect(await readPairingCode(page)).toBe(code)
 })
+
+test('the screen is rescaled when the panel changes its resolution', async ({ openReceiver }) => {
+  const page = await openReceiver()
+  await readPairingCode(page)
+
+  for (const viewport of [
+    { width: 3840, height: 2160 },
+    { width: 1024, height: 768 },
+  ]) {
+    await page.setViewportSize(viewport)
+    await expect
+      .poll(async () => Math.round((await page.getByTestId('pairing').boundingBox())?.width ?? 0))
+      .toBe(viewport.width)
+  }
+})

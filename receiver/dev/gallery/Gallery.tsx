@@ -1,7 +1,6 @@
 import { spacing, tvColors } from '@hallbeam/theme'
 import type { ComponentType, ReactElement } from 'react'
 import { ScrollView, StyleSheet, Text, View } from 'react-native'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Canvas } from '../../src/components/Canvas'
 import { RemoteControlContext } from '../../src/components/focus'
 import { useAreFontsSettled } from '../../src/components/fonts'
@@ -25,13 +24,11 @@ function Gallery({ entryId }: { entryId: string }): ReactElement | null {
   if (!useAreFontsSettled()) return null
   if (!entry) return <GalleryList />
   return (
-    <SafeAreaProvider>
-      <Canvas>
-        <View style={styles.entry} testID="gallery-entry">
-          {entry.render()}
-        </View>
-      </Canvas>
-    </SafeAreaProvider>
+    <Canvas>
+      <View style={styles.entry} testID="gallery-entry">
+        {entry.render()}
+      </View>
+    </Canvas>
   )
 }
 

@@ -65,7 +65,7 @@ function describeMirroring({ status, sync }: DiagnosticsSources): RowContent {
   if (sync.response.display.mirroringMode === 'disabled') return ['Turned off', 'success']
   if (status.mirroringCode === null) return ['Not running', 'error']
   if (status.presenterName !== null) return ['Presenting', 'success']
-  return status.lanUrl ? ['Ready', 'success'] : ['Ready, but not offline', 'warning']
+  return status.lanUrl ? ['Ready', 'success'] : ['Ready · only through the server', 'warning']
 }
 
 function describeSignage({ status, sync }: DiagnosticsSources): RowContent {

@@ -2,6 +2,7 @@ import { createTestAlert } from '../../test/alerts/testAlert'
 import { HEALTHY_DEVICE } from '../../test/fakeDevice'
 import { startPairedReceiver, type ReceiverHarness } from '../../test/receiverHarness'
 import { REQUEST_TIMEOUT_MS } from './deviceApi'
+import { ALERT_STATE_SPREAD_MS } from './stateReporting'
 import { SYNC_POLL_INTERVAL_MS } from './syncTask'
 
 const MINUTE_MS = 60_000
@@ -140,12 +141,22 @@ describe('the heartbeat', () => {
 
 describe('the socket', () => {
   test('tells the dashboard about a change of state', async () => {
-    const { notifier } = (await startSettledReceiver()).services
-    expect(notifier.lastSentState?.status).toBe('idle')
+    const { receiver, server, services } = await startSettledReceiver()
+    server.subscription = { ...server.subscription, status: 'canceled' }
 
-    notifier.fire({ type: 'alert:new', alert: createTestAlert(), replacedAlertIds: [] })
+    await receiver.resync()
 
-    expect(notifier.lastSentState?.status).toBe('alerting')
+    expect(services.notifier.lastSentState?.status).toBe('blocked')
+  })
+
+  test('reports an alert after a random delay, since the whole fleet gets it at once', async () => {
+    const { clock, services } = await startSettledReceiver()
+
+    services.notifier.fire({ type: 'alert:new', alert: createTestAlert(), replacedAlertIds: [] })
+    expect(services.notifier.lastSentState?.status).toBe('idle')
+    await clock.advance(ALERT_STATE_SPREAD_MS)
+
+    expect(services.notifier.lastSentState?.status).toBe('alerting')
   })
 
   test('repeats an unchanged state after a reconnect', async () => {
