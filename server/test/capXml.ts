@@ -2,7 +2,7 @@ export const CAP_SENDER = 'provider@example.org'
 export const CAP_SENT_AT = Date.parse('2027-03-01T11:00:00Z')
 
 /** Element names and raw XML contents. A number is a time; null omits the element. */
-export type CapFields = Record<string, string | string[] | number | null>
+export type CapFields = Partial<Record<string, string | string[] | number | null>>
 
 export interface CapOptions {
   identifier?: string

@@ -1,12 +1,16 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useMatch } from 'react-router'
 import { api, LIVE_POLL_INTERVAL_MS, unwrapResponse } from '../../api'
 import { ButtonLink, Notice } from '../../components'
 import { useSession } from '../../session/useSession'
 import { formatAlertTime } from './alertFormatting'
 
+const PROVIDERS_PATH = '/alerts/providers'
+
 export function FailingFeedBanner(): ReactNode {
   const isAdministrator = useSession().user.role === 'administrator'
+  const isOnProvidersPage = useMatch(PROVIDERS_PATH) !== null
   const { data: feeds = [] } = useQuery({
     queryKey: ['failing-alert-feeds'],
     queryFn: async () => (await unwrapResponse(api.GET('/admin/failing-alert-feeds'))).items,
@@ -21,8 +25,9 @@ export function FailingFeedBanner(): ReactNode {
       tone="error"
       title="Alerts may not reach your displays"
       action={
-        isAdministrator && (
-          <ButtonLink to="/alerts/providers" size="small">
+        isAdministrator &&
+        !isOnProvidersPage && (
+          <ButtonLink to={PROVIDERS_PATH} size="small">
             Check providers
           </ButtonLink>
         )

@@ -24,6 +24,7 @@ interface AlertAppearance {
   style: CSSProperties
 }
 
+// In the order in which a display shows them.
 const APPEARANCES = {
   extreme: { label: 'Extreme', bandTitle: 'EXTREME ALERT', icon: TriangleAlert },
   severe: { label: 'Severe', bandTitle: 'SEVERE ALERT', icon: OctagonAlert },
@@ -34,8 +35,18 @@ const APPEARANCES = {
 }
 
 /** The colour, icon and word that a display shows for an alert. */
-export function getAlertAppearance({ severity, isExercise }: AlertKind): AlertAppearance {
-  const key = isExercise ? 'exercise' : severity
+export function getAlertAppearance(alert: AlertKind): AlertAppearance {
+  const key = getAppearanceKey(alert)
   const { band, onBand } = severityColors[key]
   return { ...APPEARANCES[key], style: { backgroundColor: band, color: onBand } }
+}
+
+/** Orders alerts from the most severe to drills. */
+export function compareAlerts(first: AlertKind, second: AlertKind): number {
+  const keys = Object.keys(APPEARANCES)
+  return keys.indexOf(getAppearanceKey(first)) - keys.indexOf(getAppearanceKey(second))
+}
+
+function getAppearanceKey({ severity, isExercise }: AlertKind): keyof typeof APPEARANCES {
+  return isExercise ? 'exercise' : severity
 }

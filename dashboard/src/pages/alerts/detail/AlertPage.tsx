@@ -18,10 +18,13 @@ import { DELIVERY_POLL_INTERVAL_MS, isAlertOpen } from '../alertQueries'
 import styles from '../Alerts.module.css'
 import { DeliveryProgress } from '../DeliveryProgress'
 import { EndAlertButton } from '../EndAlertButton'
+import { SeverityBadge } from '../SeverityBadge'
 import { DeliveryList } from './DeliveryList'
 
 // Roughly what the preview's single page holds.
 const PREVIEWED_TEXT_LENGTH = 200
+// A longer headline would push the delivery figures off a phone's screen.
+const MAX_TITLE_LENGTH = 60
 const STATUS_TONES = {
   active: 'error',
   scheduled: 'info',
@@ -43,13 +46,16 @@ export function AlertPage(): ReactElement {
 
   return (
     <Page
-      title={alert?.isExercise ? 'Drill' : 'Alert'}
+      title={alert && alert.headline.length <= MAX_TITLE_LENGTH ? alert.headline : 'Alert'}
       backLink={{ to: '/alerts', label: 'Alerts' }}
       badge={
         alert && (
-          <Pill tone={STATUS_TONES[alert.status]} hasDot>
-            {formatStatus(alert)}
-          </Pill>
+          <>
+            {alert.isExercise && <SeverityBadge alert={alert} />}
+            <Pill tone={STATUS_TONES[alert.status]} hasDot>
+              {formatStatus(alert)}
+            </Pill>
+          </>
         )
       }
       actions={alert && <EndAlertButton alert={alert} />}

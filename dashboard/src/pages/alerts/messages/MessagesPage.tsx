@@ -48,6 +48,7 @@ export function MessagesPage(): ReactElement {
     {
       header: 'Sound',
       width: '90px',
+      narrowLayout: 'hidden',
       renderCell: (message) => (message.isSilent || message.hasSilentKeyword ? 'Silent' : 'Tone'),
     },
     {

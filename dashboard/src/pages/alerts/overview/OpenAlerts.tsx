@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Link } from 'react-router'
 import type { Schemas } from '../../../api'
 import { ButtonLink, Notice, QueryBoundary, Row, SecondaryText } from '../../../components'
-import { getAlertAppearance } from '../alertAppearance'
+import { compareAlerts, getAlertAppearance } from '../alertAppearance'
 import { formatAlertTime, formatTarget } from '../alertFormatting'
 import type { useAlerts } from '../alertQueries'
 import { DeliveryProgress } from '../DeliveryProgress'
@@ -19,7 +19,9 @@ export function OpenAlerts({
     <QueryBoundary query={alertsQuery} skeletonRowCount={1}>
       {({ items }) =>
         items.length > 0 ? (
-          items.map((alert) => <OpenAlertCard key={alert.id} alert={alert} />)
+          items
+            .toSorted(compareAlerts)
+            .map((alert) => <OpenAlertCard key={alert.id} alert={alert} />)
         ) : (
           // Stale data must not read as an all-clear.
           <Notice tone={alertsQuery.isError ? 'neutral' : 'success'}>

@@ -7,6 +7,7 @@ import {
   ButtonLink,
   Card,
   ConfirmDialog,
+  CopyField,
   DescriptionList,
   Notice,
   Pill,
@@ -65,9 +66,10 @@ export function ProviderCard({ provider }: { provider: Provider }): ReactElement
             No display is in this link’s locations, so nobody would see its alerts.
           </Notice>
         )}
+        {provider.webhookUrl && <CopyField label="Address" value={provider.webhookUrl} />}
         <DescriptionList
           entries={{
-            Address: feed?.url ?? provider.webhookUrl,
+            Address: feed?.url,
             'Shows on': `${formatLocations(provider.locations)} · ${formatNumber(provider.recipientCount)} paired`,
             Severity: MINIMUM_SEVERITY_LABELS[provider.minimumSeverity],
             'Last message': lastMessageAt ? <RelativeTime timestamp={lastMessageAt} /> : 'None yet',
