@@ -1,4 +1,5 @@
 import { SILENCE_TIMEOUT_MS } from '@hallbeam/mirror-protocol'
+import { createDescription } from '../packages/mirror-protocol/test/sdpSamples'
 import { startLanBridge } from '../receiver/dev/mirroring/lanBridgeServer.mjs'
 import {
   expectEndReasons,
@@ -69,7 +70,7 @@ test('a killed sender ends its session by timeout', async ({ admin, display, ope
 
   // Freezing every process first stops the survivors from closing the connection in good order.
   for (const signal of ['SIGSTOP', 'SIGKILL']) {
-    for (const { id } of processInfo) process.kill(id, signal)
+    for (const { id } of processInfo.toReversed()) process.kill(id, signal)
   }
 
   await expect(display.page.getByText(/^Reconnecting to/)).toBeVisible()
@@ -116,6 +117,26 @@ test('after five wrong codes a presenter needs a second one, shown even without 
   await page.getByRole('button', { name: 'Share screen' }).click()
 
   await expectPixel(display.page, MAGENTA)
+})
+
+test('offers that WebRTC cannot use are refused and leave the display free', async ({
+  display,
+  openSender,
+  request,
+  server,
+}) => {
+  const code = await readMirroringCode(display.page)
+  const headers = { Authorization: `Bearer ${code}`, 'Content-Type': 'application/sdp' }
+  const offer = createDescription({ sections: ['audio', 'video'] })
+  const unknownCodecOffer = offer.replace(/ (VP8|VP9|H264)\//g, ' X$1/')
+  const corruptOffer = offer.replaceAll('sha-256 AB', 'sha-256 ZZ')
+  for (const data of [unknownCodecOffer, corruptOffer]) {
+    const response = await request.post(`${server.url}/whip/room204`, { headers, data })
+    expect(await response.json()).toMatchObject({ error: { code: 'unsupported_offer' } })
+  }
+
+  const sender = await openSender()
+  expect(await startPresenting(sender.page, display)).toBe(code)
 })
 
 test('a session starts over the LAN with the server stopped', async ({

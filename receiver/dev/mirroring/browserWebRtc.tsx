@@ -42,12 +42,11 @@ export function BrowserStreamView({ streamUrl, isMuted, onFrame }: StreamViewPro
     })
   }, [streamUrl, isMuted])
 
-  return (
-    <video
-      ref={videoRef}
-      playsInline
-      style={VIDEO_STYLE}
-      onResize={(event) => event.currentTarget.videoWidth > 0 && onFrame()}
-    />
-  )
+  // Chromium draws a black frame of its own for a track that has ended.
+  function handleResize(): void {
+    const isLive = streams.get(streamUrl)?.getVideoTracks()[0]?.readyState === 'live'
+    if (isLive && videoRef.current?.videoWidth) onFrame()
+  }
+
+  return <video ref={videoRef} playsInline style={VIDEO_STYLE} onResize={handleResize} />
 }
