@@ -73,10 +73,11 @@ test('a save that fails offline keeps the text, and succeeds on a retry', async 
   await expect.poll(record.read).toMatchObject({ wifiName: 'Staff' })
 })
 
-test('Undo restores the saved values', async ({ dashboard, record }) => {
+test('Discard restores the saved values', async ({ dashboard, record }) => {
   await dashboard.getByLabel('Name', { exact: true }).fill('Reading room')
 
-  await getButton(dashboard, 'Undo').click()
+  await getButton(dashboard, 'Discard').click()
+  await getDialogButton(dashboard, 'Discard').click()
 
   await expect(dashboard.getByLabel('Name', { exact: true })).toHaveValue(
     (await record.read()).name,

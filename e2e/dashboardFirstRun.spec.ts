@@ -94,6 +94,16 @@ test('an empty production server reaches its first drill through the pages alone
     await expect(receiver.getByText('Doors open at eight').first()).toBeVisible()
   })
 
+  await test.step('the administrator links a provider', async () => {
+    await page.getByRole('link', { name: 'Link a provider' }).click()
+    await getButton(page, 'Link provider').first().click()
+    await page.getByLabel('Name', { exact: true }).fill('Campus safety')
+    await getDialogButton(page, 'Link provider').click()
+    await getDialogButton(page, 'Done').click()
+    await navigation.getByRole('link', { name: 'Displays' }).click()
+    await expect(page.getByText('3 of 4 steps done')).toBeVisible()
+  })
+
   await test.step('the administrator runs a drill', async () => {
     await page.getByRole('link', { name: 'Run a drill' }).click()
     await page.getByLabel('Headline').fill('Evacuation practice')
@@ -104,6 +114,6 @@ test('an empty production server reaches its first drill through the pages alone
   })
 
   await navigation.getByRole('link', { name: 'Displays' }).click()
-  await expect(page.getByText('3 of 4 steps done')).toBeVisible()
   await expect(page.getByRole('row', { name: /Main hall/ })).toContainText('Showing alert')
+  await expect(page.getByText('Get started')).toBeHidden()
 })

@@ -1,8 +1,9 @@
 import clsx from 'clsx'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { toast } from 'sonner'
 import { Button } from './Button'
+import { DiscardDialog } from './DiscardDialog'
 import { Form } from './Form'
 import styles from './SettingsForm.module.css'
 import { UnsavedChangesGuard } from './UnsavedChangesGuard'
@@ -22,6 +23,12 @@ export function SettingsForm<Values extends FieldValues>({
   children,
 }: SettingsFormProps<Values>): ReactElement {
   const { isDirty, isSubmitting, dirtyFields } = useFormState({ control: form.control })
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+
+  function discardChanges(): void {
+    form.reset(undefined, { keepDirtyValues: false })
+    setIsConfirmingDiscard(false)
+  }
 
   async function saveChanges(values: Values): Promise<void> {
     const changedEntries = Object.entries(values).filter(([name]) => name in dirtyFields)
@@ -37,9 +44,7 @@ export function SettingsForm<Values extends FieldValues>({
       actions={
         <div className={clsx(styles.saveBar, isDirty && styles.dirty)}>
           <span role="status">{isDirty && 'Unsaved changes'}</span>
-          {isDirty && (
-            <Button onClick={() => form.reset(undefined, { keepDirtyValues: false })}>Undo</Button>
-          )}
+          {isDirty && <Button onClick={() => setIsConfirmingDiscard(true)}>Discard</Button>}
           <Button type="submit" variant="primary" isLoading={isSubmitting}>
             Save changes
           </Button>
@@ -48,6 +53,9 @@ export function SettingsForm<Values extends FieldValues>({
     >
       {children}
       <UnsavedChangesGuard isDirty={isDirty} />
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={discardChanges} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
     </Form>
   )
 }
