@@ -40,6 +40,7 @@ CREATE TABLE displays (
   warnings TEXT NOT NULL DEFAULT '[]',
   performance TEXT NOT NULL DEFAULT '{}'
 ) STRICT;
+CREATE INDEX displays_by_organization ON displays (organization_id, id);
 CREATE INDEX displays_by_name ON displays (organization_id, name_sort_key);
 CREATE INDEX displays_by_location ON displays (organization_id, location);
 CREATE INDEX displays_by_playlist ON displays (playlist_id);
@@ -76,11 +77,32 @@ CREATE TABLE mirror_sessions (
   duration_ms INTEGER NOT NULL,
   end_reason TEXT NOT NULL
 ) STRICT;
--- The first two indexes cover the activity queries, which therefore never read the table.
-CREATE INDEX mirror_sessions_by_platform
-  ON mirror_sessions (organization_id, sender_platform, started_at, duration_ms);
-CREATE INDEX mirror_sessions_by_display ON mirror_sessions (display_id, started_at, duration_ms);
+CREATE INDEX mirror_sessions_by_display ON mirror_sessions (display_id, started_at);
 CREATE INDEX mirror_sessions_by_time ON mirror_sessions (started_at);
+
+-- Totals of mirror_sessions by quarter of an hour, from which the days of any time zone are summed.
+CREATE TABLE mirror_session_totals (
+  organization_id TEXT NOT NULL REFERENCES organizations (id) ON DELETE CASCADE,
+  sender_platform TEXT NOT NULL,
+  interval_start_at INTEGER NOT NULL,
+  session_count INTEGER NOT NULL,
+  duration_ms INTEGER NOT NULL,
+  PRIMARY KEY (organization_id, sender_platform, interval_start_at)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER add_session_to_totals AFTER INSERT ON mirror_sessions BEGIN
+  INSERT INTO mirror_session_totals
+  VALUES (new.organization_id, new.sender_platform, new.started_at / 900000 * 900000, 1, new.duration_ms)
+  ON CONFLICT DO UPDATE
+  SET session_count = session_count + 1, duration_ms = duration_ms + excluded.duration_ms;
+END;
+
+-- Sessions are deleted only by age, long after the longest chart has stopped showing them.
+CREATE TRIGGER delete_expired_totals AFTER DELETE ON mirror_sessions BEGIN
+  DELETE FROM mirror_session_totals
+  WHERE organization_id = old.organization_id AND sender_platform = old.sender_platform
+    AND interval_start_at = old.started_at / 900000 * 900000;
+END;
 
 -- Uploaded log entries, and the app_event, signage_skip and crash reports.
 CREATE TABLE display_logs (

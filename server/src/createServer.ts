@@ -5,12 +5,13 @@ import type { RequestHandler } from 'express'
 import { createApp } from './createApp.js'
 import { createContext, type ServerDependencies } from './createContext.js'
 import { createModules } from './createModules.js'
+import { createMessageClasses } from './http/messageClasses.js'
 import { createStaticApps } from './http/staticApps.js'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './platform/clock.js'
 import type { ServerContext, ServerModule } from './platform/context.js'
 
-/** A whole fleet reconnects at once after a restart. */
-const LISTEN_BACKLOG = 4096
+/** A whole fleet reconnects at once after a restart. Linux caps this at net.core.somaxconn. */
+const LISTEN_BACKLOG = 16_384
 /** A large upload on a slow link takes hours. The idle timeout ends one that has stalled. */
 const REQUEST_TIMEOUT_MS = 4 * HOUR_MS
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS
@@ -39,9 +40,14 @@ export function createServer(options: ServerOptions): HallbeamServer {
   const context = createContext(options)
   const { settings, displayGateway, writeBatcher, database } = context
   const modules = createModules(context).concat(options.createExtraModule?.(context) ?? [])
+  const app = createApp(context, modules, options.webApps ?? createStaticApps(settings))
   const httpServer = createHttpServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(context, modules, options.webApps ?? createStaticApps(settings)),
+    {
+      ...createMessageClasses(app),
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
+    app,
   ).setTimeout(IDLE_TIMEOUT_MS)
   displayGateway.attach(httpServer)
 

@@ -2,22 +2,22 @@ import { setImmediate } from 'node:timers/promises'
 import { SECOND_MS } from '../platform/clock.js'
 import { getRequiredRow, getStatement, type Database } from '../platform/database.js'
 import { senderPlatformSchema } from '../reports/reportSchemas.js'
-import { listRecentDays } from './activityDays.js'
+import { listRecentDays, type Day } from './activityDays.js'
 import type { Activity, ActivityQuery } from './activitySchemas.js'
 
 const TOP_DISPLAY_COUNT = 10
-const DISPLAY_CHUNK_SIZE = 2000
-const TOTALS_SQL = `count(*) AS sessionCount,
-  coalesce(sum(duration_ms), 0) / ${SECOND_MS} AS durationSec`
+/** Each pair of bounds selects a quarter of the UUIDs. */
+const DISPLAY_ID_RANGES = [
+  ['0', '4'],
+  ['4', '8'],
+  ['8', 'c'],
+  ['c', 'g'],
+]
+const IN_PERIOD_SQL = 'display_id = displays.id AND started_at >= :startAt AND started_at < :endAt'
 
 type Totals = Pick<Activity, 'sessionCount' | 'durationSec'>
+type Period = Pick<Day, 'startAt' | 'endAt'>
 
-interface TimeRange {
-  startAt: number
-  endAt: number
-}
-
-/** Reads covering indexes in short steps, and yields between them so that heartbeats stay fast. */
 export async function getActivity(
   database: Database,
   now: number,
@@ -25,74 +25,76 @@ export async function getActivity(
   query: ActivityQuery,
 ): Promise<Activity> {
   const days = listRecentDays(now, query.timeZone, query.days)
-  const cells: (Totals & { date: string; platform: string })[] = []
-  for (const platform of senderPlatformSchema.options) {
-    for (const day of days) {
-      const totals = getRequiredRow<Totals>(
-        database,
-        `SELECT ${TOTALS_SQL} FROM mirror_sessions
-         WHERE organization_id = ? AND sender_platform = ? AND started_at >= ? AND started_at < ?`,
-        organizationId,
-        platform,
-        day.startAt,
-        day.endAt,
-      )
-      cells.push({ date: day.date, platform, ...totals })
-    }
-    await setImmediate()
-  }
-  const displays = await listDisplayTotals(database, organizationId, {
+  const platforms = senderPlatformSchema.options
+  const dailyTotals = days.map((day) => ({
+    date: day.date,
+    byPlatform: platforms.map((platform) => getTotals(database, organizationId, platform, day)),
+  }))
+  const byDay = dailyTotals.map(({ date, byPlatform }) => ({ date, ...sumTotals(byPlatform) }))
+  const byPlatform = platforms
+    .map((platform, index) => ({
+      platform,
+      ...sumTotals(dailyTotals.flatMap((day) => day.byPlatform[index] ?? [])),
+    }))
+    .filter(({ sessionCount }) => sessionCount > 0)
+    .sort(compareTotals)
+  const displayTotals = await getDisplayTotals(database, organizationId, {
     startAt: Math.min(...days.map(({ startAt }) => startAt)),
     endAt: Math.max(...days.map(({ endAt }) => endAt)),
   })
-  return {
-    ...sumTotals(cells),
-    activeDisplayCount: displays.activeCount,
-    byDay: days.map(({ date }) => ({
-      date,
-      ...sumTotals(cells.filter((cell) => cell.date === date)),
-    })),
-    byDisplay: displays.top,
-    byPlatform: senderPlatformSchema.options
-      .map((platform) => ({
-        platform,
-        ...sumTotals(cells.filter((cell) => cell.platform === platform)),
-      }))
-      .filter(({ sessionCount }) => sessionCount > 0)
-      .sort(compareTotals),
-  }
+  return { ...sumTotals(byDay), byDay, byPlatform, ...displayTotals }
 }
 
-async function listDisplayTotals(
+function getTotals(database: Database, organizationId: string, platform: string, day: Day): Totals {
+  return getRequiredRow(
+    database,
+    `SELECT total(session_count) AS sessionCount,
+       round(total(duration_ms) / ${SECOND_MS}) AS durationSec
+     FROM mirror_session_totals
+     WHERE organization_id = ? AND sender_platform = ?
+       AND interval_start_at >= ? AND interval_start_at < ?`,
+    organizationId,
+    platform,
+    day.startAt,
+    day.endAt,
+  )
+}
+
+/** Counts from the index alone, and yields between ranges so that heartbeats are not held up. */
+async function getDisplayTotals(
   database: Database,
   organizationId: string,
-  range: TimeRange,
-): Promise<{ activeCount: number; top: Activity['byDisplay'] }> {
-  const { displayCount } = getRequiredRow<{ displayCount: number }>(
+  period: Period,
+): Promise<Pick<Activity, 'activeDisplayCount' | 'byDisplay'>> {
+  const selectTopDisplays = getStatement<Activity['byDisplay'][number] & { activeCount: number }>(
     database,
-    'SELECT count(*) AS displayCount FROM displays WHERE organization_id = ?',
-    organizationId,
-  )
-  const selectChunk = getStatement<Activity['byDisplay'][number] & { activeCount: number }>(
-    database,
-    `WITH chunk AS (
-       SELECT id, name, location FROM displays WHERE organization_id = :organizationId
-       ORDER BY name_sort_key LIMIT ${DISPLAY_CHUNK_SIZE} OFFSET :offset
+    `WITH counts AS MATERIALIZED (
+       SELECT id, (SELECT count(*) FROM mirror_sessions WHERE ${IN_PERIOD_SQL}) AS sessionCount
+       FROM displays WHERE organization_id = :organizationId AND id >= :lowId AND id < :highId
+     ), top AS MATERIALIZED (
+       SELECT * FROM counts WHERE sessionCount > 0
+       ORDER BY sessionCount DESC LIMIT ${TOP_DISPLAY_COUNT}
      )
-     SELECT chunk.id, name, location, ${TOTALS_SQL}, count(*) OVER () AS activeCount
-     FROM chunk CROSS JOIN mirror_sessions ON display_id = chunk.id
-     WHERE started_at >= :startAt AND started_at < :endAt
-     GROUP BY chunk.id ORDER BY sessionCount DESC, durationSec DESC LIMIT ${TOP_DISPLAY_COUNT}`,
+     SELECT displays.id, name, location, sessionCount,
+       (SELECT sum(duration_ms) / ${SECOND_MS} FROM mirror_sessions WHERE ${IN_PERIOD_SQL})
+         AS durationSec,
+       (SELECT count(*) FROM counts WHERE sessionCount > 0) AS activeCount
+     FROM top CROSS JOIN displays ON displays.id = top.id`,
   )
-  let activeCount = 0
+  let activeDisplayCount = 0
   const candidates: Activity['byDisplay'] = []
-  for (let offset = 0; offset < displayCount; offset += DISPLAY_CHUNK_SIZE) {
-    const rows = selectChunk.all({ organizationId, offset, ...range })
-    activeCount += rows[0]?.activeCount ?? 0
-    candidates.push(...rows.map(({ activeCount: _, ...row }) => row))
+  for (const [lowId, highId] of DISPLAY_ID_RANGES) {
     await setImmediate()
+    const rows = selectTopDisplays.all({ organizationId, lowId, highId, ...period })
+    activeDisplayCount += rows[0]?.activeCount ?? 0
+    for (const { id, name, location, sessionCount, durationSec } of rows) {
+      candidates.push({ id, name, location, sessionCount, durationSec })
+    }
   }
-  return { activeCount, top: candidates.sort(compareTotals).slice(0, TOP_DISPLAY_COUNT) }
+  return {
+    activeDisplayCount,
+    byDisplay: candidates.sort(compareTotals).slice(0, TOP_DISPLAY_COUNT),
+  }
 }
 
 function sumTotals(totals: Totals[]): Totals {

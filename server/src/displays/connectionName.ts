@@ -62,3 +62,9 @@ export function allocateConnectionName(
   }
   return candidate
 }
+
+/** False for a connection name that an administrator chose. */
+export function isAllocatedFrom(connectionName: string, name: string): boolean {
+  const suffixPattern = new RegExp(`^( [${SUFFIX_ALPHABET}]{${MIN_SUFFIX_LENGTH},})*$`)
+  return connectionName.startsWith(name) && suffixPattern.test(connectionName.slice(name.length))
+}

@@ -89,6 +89,13 @@ describe('a connection name', () => {
     const display = await readBody<Display>(patchDisplay(setup, { connectionName: 'Lincoln 204' }))
     expect(display).toMatchObject({ name: 'Room 204', connectionName: 'Lincoln 204' })
   })
+
+  it('stays as chosen when the display is renamed', async () => {
+    const setup = await startPairedServer()
+    await patchDisplay(setup, { connectionName: 'Lincoln 204' }).expect(200)
+    const display = await readBody<Display>(patchDisplay(setup, { name: 'Chemistry' }))
+    expect(display.connectionName).toBe('Lincoln 204')
+  })
 })
 
 describe('a command', () => {

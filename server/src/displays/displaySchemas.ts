@@ -70,7 +70,7 @@ export const displayUpdateSchema = z
   .strictObject({
     name: displayNameSchema,
     connectionName: createLineSchema(1, 70).meta({
-      description: 'When this is absent or unchanged, a new name also renews the connection name.',
+      description: 'Follows the display’s name until it is set to something else.',
     }),
     location: locationSchema,
     wifiName: createLineSchema(0, 64).nullable(),

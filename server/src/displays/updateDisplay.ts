@@ -5,6 +5,7 @@ import { createFieldError } from '../platform/errors.js'
 import type { OrganizationUser } from '../platform/principals.js'
 import {
   allocateConnectionName,
+  isAllocatedFrom,
   isConnectionNameAvailable,
   toConnectionKey,
 } from './connectionName.js'
@@ -84,9 +85,8 @@ function resolveConnectionName(
   { name = display.name, connectionName = display.connectionName }: DisplayUpdate,
 ): string {
   if (connectionName === display.connectionName) {
-    return name === display.name
-      ? connectionName
-      : allocateConnectionName(database, name, display.id)
+    const isRenewed = name !== display.name && isAllocatedFrom(connectionName, display.name)
+    return isRenewed ? allocateConnectionName(database, name, display.id) : connectionName
   }
   if (isConnectionNameAvailable(database, connectionName, display.id)) return connectionName
   throw createFieldError(

@@ -1,5 +1,10 @@
 import type { RequestHandler } from 'express'
-import helmet, { contentSecurityPolicy } from 'helmet'
+import helmet, {
+  contentSecurityPolicy,
+  crossOriginResourcePolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+} from 'helmet'
 
 type Directives = Record<string, string[]>
 
@@ -23,12 +28,16 @@ const PAGE_DIRECTIVES: Directives = {
   workerSrc: ["'self'", 'blob:'],
 }
 
-export function createBaseHeaders(publicUrl: string): RequestHandler {
-  return helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: BASE_DIRECTIVES },
-    strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
-  })
+/** For every reply. The remaining headers matter only to a page, and cost time on each heartbeat. */
+export function createBaseHeaders(publicUrl: string): RequestHandler[] {
+  return [
+    contentSecurityPolicy({ useDefaults: false, directives: BASE_DIRECTIVES }),
+    xContentTypeOptions(),
+    crossOriginResourcePolicy(),
+    ...(publicUrl.startsWith('https:')
+      ? [strictTransportSecurity({ includeSubDomains: false })]
+      : []),
+  ]
 }
 
 /** The dashboard scans pairing codes with the camera, and previews website items in frames. */
@@ -43,9 +52,13 @@ export function createSenderHeaders(): RequestHandler[] {
 
 function createPageHeaders(directives: Directives, permissions: string): RequestHandler[] {
   return [
-    contentSecurityPolicy({
-      useDefaults: false,
-      directives: { ...PAGE_DIRECTIVES, ...directives },
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { ...PAGE_DIRECTIVES, ...directives },
+      },
+      strictTransportSecurity: false,
+      xFrameOptions: { action: 'deny' },
     }),
     (_request, response, next) => {
       response.setHeader('Permissions-Policy', `${permissions}, geolocation=()`)

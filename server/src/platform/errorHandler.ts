@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { getClientAddress } from './clientAddress.js'
 import { ApiError, type ErrorResponse } from './errors.js'
 import type { Logger } from './logger.js'
+import { sendJson } from './sendJson.js'
 
 const REQUEST_ID_HEADER = 'X-Request-Id'
 const STORAGE_RETRY_AFTER_SECONDS = 30
@@ -42,7 +43,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.setHeader('WWW-Authenticate', 'Bearer')
     }
     const body: ErrorResponse = { error: { code, message, requestId, details } }
-    response.status(status).type('json').set('Cache-Control', 'no-store').json(body)
+    sendJson(response.status(status), body)
   }
 }
 

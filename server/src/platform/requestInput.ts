@@ -31,13 +31,14 @@ export function parseInput<Schema extends z.ZodType>(
   })
 }
 
-export async function readJsonBody(
-  request: Request,
-  response: Response,
+export function createJsonReader(
   limitBytes = DEFAULT_BODY_LIMIT_BYTES,
-): Promise<unknown> {
-  assertContentType(request, [JSON_CONTENT_TYPE])
-  return runParser(express.json({ limit: limitBytes }), request, response)
+): (request: Request, response: Response) => Promise<unknown> {
+  const parser = express.json({ limit: limitBytes, type: () => true })
+  return (request, response) => {
+    assertContentType(request, [JSON_CONTENT_TYPE])
+    return runParser(parser, request, response)
+  }
 }
 
 export async function readRawBody(

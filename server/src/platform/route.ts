@@ -8,7 +8,8 @@ import type {
   OrganizationRole,
   OrganizationUser,
 } from './principals.js'
-import { parseInput, readJsonBody, readRawBody, type RawBodyOptions } from './requestInput.js'
+import { createJsonReader, parseInput, readRawBody, type RawBodyOptions } from './requestInput.js'
+import { sendJson } from './sendJson.js'
 
 /**
  * - `public`: no credential.
@@ -87,6 +88,7 @@ export function defineRoute<
   ) => NoInfer<z.output<Reply> | Promise<z.output<Reply>>>
 }): Route {
   const { access, params, query, body, bodyLimitBytes, rawBody } = definition
+  const readJsonBody = createJsonReader(bodyLimitBytes)
   return {
     ...definition,
     async run(request, response, authenticator) {
@@ -94,7 +96,7 @@ export function defineRoute<
       const input = {
         params: params && parseInput(params, request.params),
         query: query && parseInput(query, request.query),
-        body: body && parseInput(body, await readJsonBody(request, response, bodyLimitBytes)),
+        body: body && parseInput(body, await readJsonBody(request, response)),
         readBody: () => readRawBody(request, response, rawBody),
         request,
         response,
@@ -103,7 +105,7 @@ export function defineRoute<
       if (body && 'user' in principal) principal = await authorize(access, request, authenticator)
       response.status(getSuccessStatus(definition))
       const reply = await handle({ ...principal, ...input } as HandlerInput<A, Params, Query, Body>)
-      if (definition.response) response.set('Cache-Control', 'no-store').json(reply)
+      if (definition.response) sendJson(response, reply)
       else if (!definition.rawResponse) response.end()
     },
   }

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { hash, randomBytes } from 'node:crypto'
 import type { IncomingMessage } from 'node:http'
 
 const TOKEN_SIZE_BYTES = 32
@@ -9,7 +9,7 @@ export function generateToken(): string {
 
 /** A token has 256 random bits, so it needs no salt and no slow hash. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url')
+  return hash('sha256', token, 'base64url')
 }
 
 export function getBearerToken(request: IncomingMessage): string | undefined {
