@@ -155,6 +155,25 @@ test('a removed item can be brought back', async ({ dashboard, admin }) => {
   await expect(getButton(dashboard, 'Save')).toBeHidden()
 })
 
+test('cleared fields can be brought back', async ({ dashboard, admin }) => {
+  await openNewPlaylist(dashboard, admin, ['A'])
+  await getButton(dashboard, 'Clear all fields').click()
+  await expect(getTitleField(dashboard)).toHaveValue('')
+  await getButton(dashboard, 'Bring the text back').click()
+  await expect(getTitleField(dashboard)).toHaveValue('A')
+})
+
+test('the preview plays each item for its duration, in a loop', async ({ dashboard, admin }) => {
+  await dashboard.clock.install()
+  await openNewPlaylist(dashboard, admin, ['A', 'B'])
+  await dashboard.clock.pauseAt(Date.now() + 3_600_000)
+  await getButton(dashboard, 'Preview').click()
+  for (const position of ['1 of 2', '2 of 2', '1 of 2']) {
+    await expect(dashboard.getByRole('dialog')).toContainText(position)
+    await dashboard.clock.runFor(10_000)
+  }
+})
+
 test('unsaved changes survive a failed save, and leaving asks first', async ({
   dashboard,
   admin,

@@ -1,5 +1,6 @@
 import { ArrowDown, ArrowUp, Copy, ExternalLink, Trash2 } from 'lucide-react'
 import type { Dispatch, ReactElement } from 'react'
+import { toast } from 'sonner'
 import { IconButton, SecondaryText, Stack, TextField } from '../../../components'
 import { formatDuration } from '../../../formatting'
 import type { MediaAsset } from '../../media/mediaApi'
@@ -11,7 +12,6 @@ import { ItemScreen } from '../preview/ItemPreview'
 import { TemplateForm } from '../templates/TemplateForm'
 import type { Draft, DraftAction, ItemErrors } from './draft'
 import styles from './Editor.module.css'
-import { showUndoToast } from './showUndoToast'
 
 const SECONDS_PER_MINUTE = 60
 
@@ -95,7 +95,12 @@ function ItemToolbar({ item, draft, dispatch, onRemoved }: ItemInspectorProps): 
 
   function removeItem(): void {
     dispatch({ type: 'remove', itemId: item.id })
-    showUndoToast('Item removed', () => dispatch({ type: 'insert', items: [item], index }))
+    const restoreItem = () => dispatch({ type: 'insert', items: [item], index })
+    // At the top of the screen, because the save bar is at the bottom.
+    toast('Item removed', {
+      position: 'top-center',
+      action: { label: 'Undo', onClick: restoreItem },
+    })
     onRemoved()
   }
 

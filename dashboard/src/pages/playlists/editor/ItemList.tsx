@@ -15,7 +15,6 @@ import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/rea
 import { GripVertical } from 'lucide-react'
 import { useCallback, useEffect, useRef, useState, type Dispatch, type ReactElement } from 'react'
 import { flushSync } from 'react-dom'
-import { getItemTitle } from '../items'
 import type { Draft, DraftAction } from './draft'
 import styles from './ItemList.module.css'
 import { ItemRow, ItemSummary, REORDER_HINT_ID, ROW_HEIGHT_PX } from './ItemRow'
@@ -143,11 +142,7 @@ export function ItemList({ draft, dispatch, onOpen }: ItemListProps): ReactEleme
         Press the up or down arrow key to move this item. Home and End move it first and last.
       </p>
       <p aria-live="polite" className="visually-hidden">
-        {selectedItem && (
-          <span key={selectedIndex}>
-            {getItemTitle(selectedItem, mediaById)} is item {selectedIndex + 1} of {items.length}
-          </span>
-        )}
+        {`Item ${selectedIndex + 1} of ${items.length}`}
       </p>
     </DndContext>
   )

@@ -2,7 +2,7 @@ import { Copy, Monitor, Pencil, Play, Trash2 } from 'lucide-react'
 import { useState, type ReactElement } from 'react'
 import { useNavigate } from 'react-router'
 import { toast } from 'sonner'
-import { getErrorMessage, getFieldIssues, hasErrorStatus } from '../../../api'
+import { getErrorMessage, hasErrorStatus } from '../../../api'
 import { Button, IconButton, Notice, Page, UnsavedChangesGuard } from '../../../components'
 import { formatCount } from '../../../formatting'
 import { AssignDisplaysDialog } from '../AssignDisplaysDialog'
@@ -16,7 +16,7 @@ import { PlaybackDialog } from '../preview/PlaybackDialog'
 import { ConflictDialog, type ConflictResolution } from './ConflictDialog'
 import { ItemWorkspace } from './ItemWorkspace'
 import { SaveBar } from './SaveBar'
-import { usePlaylistDraft } from './usePlaylistDraft'
+import { getItemIssues, usePlaylistDraft } from './usePlaylistDraft'
 
 export const PLAYLISTS_LINK = { to: '/playlists', label: 'Playlists' }
 const COPY_SUFFIX = ' (copy)'
@@ -41,7 +41,11 @@ export function PlaylistEditor({ playlist, isDeleted }: PlaylistEditorProps): Re
   const closeDialog = () => setOpenDialog(undefined)
 
   async function saveAsCopy(newName: string): Promise<void> {
-    const { id } = await createPlaylist({ name: newName, items })
+    const { id } = await createPlaylist({ name: newName, items }).catch((error: unknown) => {
+      const issues = getItemIssues(error)
+      dispatch({ type: 'markInvalid', issues, submittedContent: content })
+      throw issues.length > 0 ? new Error('Fix the items marked in the list first.') : error
+    })
     toast.success(`Saved as “${newName}”`)
     await navigate(`/playlists/${id}`, { state: { isSaved: true } })
   }
@@ -61,8 +65,7 @@ export function PlaylistEditor({ playlist, isDeleted }: PlaylistEditorProps): Re
   function getSaveErrorMessage(): string | undefined {
     const invalidCount = Object.keys(draft.errorsByItemId).length
     if (invalidCount > 0) return `Fix ${formatCount(invalidCount, 'item')}, then save again.`
-    if (!saveError || getFieldIssues(saveError).some(({ path }) => path.startsWith('items.')))
-      return
+    if (!saveError || getItemIssues(saveError).length > 0) return
     return hasErrorStatus(saveError, 404)
       ? 'This playlist was deleted.'
       : getErrorMessage(saveError)

@@ -1,4 +1,5 @@
 import { arrayMove } from '@dnd-kit/sortable'
+import type { FieldIssue } from '../../../api/errors'
 import type { MediaAsset } from '../../media/mediaApi'
 import { LIMITS } from '../limits'
 import {
@@ -34,7 +35,7 @@ export type DraftAction =
   | { type: 'markSaved'; playlist: Playlist; submittedContent: PlaylistContent }
   | {
       type: 'markInvalid'
-      issues: { path: string; message: string }[]
+      issues: FieldIssue[]
       submittedContent: PlaylistContent
     }
 

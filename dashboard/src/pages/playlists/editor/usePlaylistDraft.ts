@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useMemo, useReducer, type Dispatch } from 'react'
 import { toast } from 'sonner'
-import { getFieldIssues } from '../../../api'
+import { getFieldIssues, type FieldIssue } from '../../../api/errors'
 import { updatePlaylist, type Playlist, type PlaylistContent } from '../playlistApi'
 import { createDraft, hasUnsavedChanges, reduceDraft, type Draft, type DraftAction } from './draft'
 
@@ -10,6 +10,10 @@ export interface PlaylistDraft {
   dispatch: Dispatch<DraftAction>
   isDirty: boolean
   saveMutation: UseMutationResult<Playlist, Error, { content: PlaylistContent; revision: number }>
+}
+
+export function getItemIssues(error: unknown): FieldIssue[] {
+  return getFieldIssues(error).filter(({ path }) => path.startsWith('items.'))
 }
 
 /** Holds the unsaved edits of `playlist`, and follows the server while there are none. */
@@ -24,7 +28,7 @@ export function usePlaylistDraft(playlist: Playlist): PlaylistDraft {
       toast.success('Playlist saved')
     },
     onError(error, { content }) {
-      dispatch({ type: 'markInvalid', issues: getFieldIssues(error), submittedContent: content })
+      dispatch({ type: 'markInvalid', issues: getItemIssues(error), submittedContent: content })
     },
   })
 

@@ -1,9 +1,8 @@
 import { createEmptyContent } from '@hallbeam/signage-templates'
-import { Eraser, Moon, Sun } from 'lucide-react'
-import { useId, type ReactElement, type ReactNode } from 'react'
+import { Eraser, Moon, Sun, Undo2 } from 'lucide-react'
+import { useId, useState, type ReactElement, type ReactNode } from 'react'
 import { Button, ChoiceGroup } from '../../../components'
 import type { ItemErrors } from '../editor/draft'
-import { showUndoToast } from '../editor/showUndoToast'
 import type { Item } from '../playlistApi'
 import type { FieldsProps } from './fieldBinding'
 import { AgendaFields, MenuFields } from './ListTemplateFields'
@@ -44,6 +43,8 @@ export function TemplateForm({
   onChange,
 }: TemplateFormProps): ReactElement {
   const themeInputName = useId()
+  const [clearing, setClearing] = useState<{ before: Item; after: Item }>()
+  const canUndoClearing = clearing?.after === item
   const selectedTheme = item.templateFields.theme
 
   function bindFields<Specific extends TemplateItem>(
@@ -75,8 +76,9 @@ export function TemplateForm({
 
   function clearFields(): void {
     const { templateFields } = createEmptyContent(item.templateId, Date.now())
-    onChange(replaceFields(item, { ...templateFields, theme: selectedTheme }))
-    showUndoToast('Fields cleared', () => onChange(item))
+    const clearedItem = replaceFields(item, { ...templateFields, theme: selectedTheme })
+    setClearing({ before: item, after: clearedItem })
+    onChange(clearedItem)
   }
 
   return (
@@ -105,10 +107,10 @@ export function TemplateForm({
         className={styles.clear}
         variant="ghost"
         size="small"
-        icon={Eraser}
-        onClick={clearFields}
+        icon={canUndoClearing ? Undo2 : Eraser}
+        onClick={canUndoClearing ? () => onChange(clearing.before) : clearFields}
       >
-        Clear all fields
+        {canUndoClearing ? 'Bring the text back' : 'Clear all fields'}
       </Button>
     </>
   )
