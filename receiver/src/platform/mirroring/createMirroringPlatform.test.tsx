@@ -113,12 +113,13 @@ it('drives react-native-webrtc from an offer to a closed connection', async () =
 it('draws the stream to fit, behind the window, and reports its first frame', () => {
   const onFrame = jest.fn()
   render(<platform.StreamView streamUrl="stream-tag" isMuted={false} onFrame={onFrame} />)
-  expect(screen.root.props).toMatchObject({
+  const surface = screen.getByTestId('stream-surface')
+  expect(surface.props).toMatchObject({
     streamURL: 'stream-tag',
     objectFit: 'contain',
     zOrder: 0,
   })
-  fireEvent(screen.root, 'dimensionsChange')
+  fireEvent(surface, 'dimensionsChange')
   expect(onFrame).toHaveBeenCalled()
 })
 
