@@ -1,6 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { toIsoTime } from '../platform/clock.js'
 import type { ServerContext } from '../platform/context.js'
-import { sendCsv } from '../platform/csv.js'
+import { formatCsv, startCsvResponse, type CsvRow } from '../platform/csv.js'
 import { defineRoute, type Route } from '../platform/route.js'
 import { getPageBounds } from '../platform/schemas.js'
 import { getVisibleAlert } from './alertRepository.js'
@@ -10,9 +11,15 @@ import {
   deliveryPageSchema,
   deliveryQuerySchema,
 } from './alertSchemas.js'
-import { getDeliveryTotals, getShownTimeStatistics, listDeliveries } from './deliveryRepository.js'
+import {
+  getDeliveryTotals,
+  getShownTimeStatistics,
+  listDeliveries,
+  type DeliveryRow,
+} from './deliveryRepository.js'
 import type { StoredAlert } from './storedAlert.js'
 
+const EXPORT_CHUNK_ROW_COUNT = 500
 const CSV_HEADER = [
   'Alert',
   'Drill',
@@ -70,23 +77,34 @@ export function createDeliveryRoutes({ database, displayGateway }: ServerContext
       params: alertParamsSchema,
       rawResponse: { contentTypes: ['text/csv'] },
       errors: { 404: 'There is no such alert.' },
-      handle({ user, params, response }) {
+      async handle({ user, params, response }) {
         const alert = getVisibleAlert(database, user, params.alertId)
-        const startedAt = toIsoTime(alert.startsAt)
-        const rows = listDeliveries(database, alert.id).map((row) => [
-          alert.headline,
-          alert.isExercise ? 'Yes' : 'No',
-          startedAt,
-          row.displayName,
-          row.location,
-          row.shownAt === null ? 'Not confirmed' : 'Shown',
-          toIsoTime(row.shownAt),
-          getLatencyMs(alert, row.shownAt),
-          row.displayId,
-        ])
-        sendCsv(response, `alert-delivery-${startedAt.slice(0, 10)}.csv`, [CSV_HEADER, ...rows])
+        const rows = listDeliveries(database, alert.id)
+        startCsvResponse(response, `alert-delivery-${toIsoTime(alert.startsAt).slice(0, 10)}.csv`)
+        response.write(formatCsv([CSV_HEADER]))
+        // In chunks, so that a large export cannot delay an alert.
+        while (rows.length > 0) {
+          const chunk = rows.splice(0, EXPORT_CHUNK_ROW_COUNT)
+          response.write(formatCsv(chunk.map((row) => toCsvRow(alert, row))))
+          await yieldToEventLoop()
+        }
+        response.end()
       },
     }),
+  ]
+}
+
+function toCsvRow(alert: StoredAlert, row: DeliveryRow): CsvRow {
+  return [
+    alert.headline,
+    alert.isExercise ? 'Yes' : 'No',
+    toIsoTime(alert.startsAt),
+    row.displayName,
+    row.location,
+    row.shownAt === null ? 'Not confirmed' : 'Shown',
+    toIsoTime(row.shownAt),
+    getLatencyMs(alert, row.shownAt),
+    row.displayId,
   ]
 }
 
