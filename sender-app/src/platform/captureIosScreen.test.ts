@@ -61,14 +61,15 @@ test('a broadcast that never starts counts as denied', async () => {
   expect(mockBroadcast.stopBackgroundAudio).toHaveBeenCalled()
 })
 
-test('an extension that never connects fails the capture and frees the track', async () => {
+test('an extension that never connects fails the capture without closing the socket', async () => {
   const pendingError = captureIosScreen(new AbortController().signal).catch((error) => error)
   await emitEvent('broadcastStarted')
 
   await jest.runAllTimersAsync()
 
   expect(await pendingError).toMatchObject({ outcome: 'capture_failed' })
-  expect(webRtcModule.mediaStreamTrackRelease).toHaveBeenCalledWith('screen')
+  expect(webRtcModule.mediaStreamTrackRelease).not.toHaveBeenCalled()
+  expect(mockBroadcast.stopBackgroundAudio).toHaveBeenCalled()
 })
 
 test('cancelling stops waiting for the broadcast', async () => {

@@ -8,17 +8,13 @@ const START_TIMEOUT_MS = 45_000
 const CONNECT_TIMEOUT_MS = 5000
 
 /**
- * Starts the Broadcast Upload Extension, and only then opens the socket that it sends frames to:
- * react-native-webrtc cannot cleanly close a socket that never had a client.
+ * Starts the Broadcast Upload Extension, and only then opens the socket that it sends frames to.
+ *
+ * A stream whose socket never had a client is not released: `SocketConnection.m` would wait for a
+ * thread that it never started, and block every later call to react-native-webrtc.
  */
 export async function captureIosScreen(signal: AbortSignal): Promise<ScreenCapture> {
   const broadcast = getScreenBroadcastModule()
-  let capture: ScreenCapture | undefined
-  const release = (): void => {
-    capture?.release()
-    void broadcast.stopBackgroundAudio()
-  }
-
   try {
     // A presenter may leave the app during the countdown, and audio cannot start in the background.
     await broadcast.startBackgroundAudio()
@@ -26,13 +22,20 @@ export async function captureIosScreen(signal: AbortSignal): Promise<ScreenCaptu
       waitForEvent('broadcastStarted', START_TIMEOUT_MS, 'capture_denied', signal),
       broadcast.showPicker(),
     ])
-    const [connectedCapture] = await Promise.all([
-      mediaDevices.getDisplayMedia({}).then((stream) => (capture = wrapNativeStream(stream))),
+    const [stream] = await Promise.all([
+      mediaDevices.getDisplayMedia({}),
       waitForEvent('broadcastConnected', CONNECT_TIMEOUT_MS, 'capture_failed'),
     ])
-    return { ...connectedCapture, release }
+    const capture = wrapNativeStream(stream)
+    return {
+      ...capture,
+      release() {
+        capture.release()
+        void broadcast.stopBackgroundAudio()
+      },
+    }
   } catch (error) {
-    release()
+    void broadcast.stopBackgroundAudio()
     throw error instanceof SenderError ? error : new SenderError('capture_failed', error)
   }
 }
