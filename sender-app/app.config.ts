@@ -71,8 +71,19 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    // A display's LAN listener speaks HTTP. Release builds refuse an HTTP server in code.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // react-native-webrtc 124.0.8 starts a capture with CompletableFuture.orTimeout (API 31).
+          minSdkVersion: 31,
+          // A display's LAN listener speaks HTTP. Release builds refuse an HTTP server in code.
+          usesCleartextTraffic: true,
+        },
+        // The iOS 27 SDK requires the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     './plugins/withMediaProjection',
     '@bacons/apple-targets',
   ],

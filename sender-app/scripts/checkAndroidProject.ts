@@ -63,6 +63,10 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
     readFileSync(join(androidDirectory, 'app/build.gradle'), 'utf8'),
     /force 'org\.jitsi:webrtc:124\.0\.0'/,
   )
+  assert.match(
+    readFileSync(join(androidDirectory, 'gradle.properties'), 'utf8'),
+    /^android\.minSdkVersion=31$/m,
+  )
   const iconPath = join(mainDirectory, 'res/drawable/ic_notification.xml')
   assert(existsSync(iconPath), `${iconPath} is missing.`)
 }

@@ -1,6 +1,7 @@
 // Usage: npm run check:native --workspace sender-app
 // Exports the Android and iOS bundles, runs both prebuilds, and asserts on what they produce.
 import assert from 'node:assert/strict'
+import { execFileSync } from 'node:child_process'
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -12,6 +13,7 @@ import { checkIosProject } from './checkIosProject'
 const APP_DIRECTORY = join(__dirname, '..')
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'targets']
 const REAL_ADAPTERS = ['nativeSenderDevice', 'zeroconfDiscovery', 'cameraQrScanner', 'nativeSystem']
+const LOCAL_MODULES = { android: 'HeadlessTaskModule', apple: 'ScreenBroadcastModule' }
 const STAND_IN_PATH_PATTERN = /\/(dev|test|sender-web)\/|\.test\./
 
 function runExpo(directory: string, expoArguments: string[]): void {
@@ -42,6 +44,17 @@ function checkBundles(outputDirectory: string): void {
   }
 }
 
+function checkAutolinking(projectDirectory: string): void {
+  for (const [platform, moduleName] of Object.entries(LOCAL_MODULES)) {
+    const linkedModules = execFileSync(
+      'npx',
+      ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+      { cwd: projectDirectory, encoding: 'utf8' },
+    )
+    assert(linkedModules.includes(moduleName), `${moduleName} is not linked on ${platform}.`)
+  }
+}
+
 /** Prebuild rewrites package.json and adds two directories, so it runs on a copy. */
 async function checkPrebuilds(workspaceDirectory: string): Promise<void> {
   const projectDirectory = join(workspaceDirectory, 'app')
@@ -53,6 +66,7 @@ async function checkPrebuilds(workspaceDirectory: string): Promise<void> {
 
   await checkAndroidProject(join(projectDirectory, 'android'))
   checkIosProject(projectDirectory)
+  checkAutolinking(projectDirectory)
 }
 
 const workspaceDirectory = mkdtempSync(join(tmpdir(), 'hallbeam-sender-app-'))
