@@ -28,7 +28,7 @@ export function AppText({
   )
 }
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   title: { fontFamily: fontFamilies.headline, fontSize: 32, lineHeight: 39, letterSpacing: -0.3 },
   figure: {
     fontFamily: fontFamilies.semibold,

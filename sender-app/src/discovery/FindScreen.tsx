@@ -1,11 +1,10 @@
 import { isSameDisplay, type DisplayTarget } from '@hallbeam/mirror-protocol/sender'
 import type { ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import { Button } from '../components/Button'
 import { Heading } from '../components/Heading'
 import { ListRow } from '../components/ListRow'
 import { Screen } from '../components/Screen'
-import { usePalette } from '../theme/usePalette'
+import { Spinner } from '../components/Spinner'
 import { DisplayList } from './DisplayList'
 import type { NearbyState } from './nearbyDisplays'
 
@@ -60,7 +59,6 @@ export function FindScreen(props: FindScreenProps): ReactElement {
 }
 
 function NearbyStatusRow({ nearby, onOpenSystemSettings }: FindScreenProps): ReactElement {
-  const { accent } = usePalette()
   switch (nearby.status) {
     case 'searching':
       return (
@@ -68,7 +66,7 @@ function NearbyStatusRow({ nearby, onOpenSystemSettings }: FindScreenProps): Rea
           icon="wifi"
           title="Looking for displays…"
           detail="Stay on the room’s Wi-Fi."
-          accessory={<ActivityIndicator color={accent} aria-hidden />}
+          accessory={<Spinner />}
         />
       )
     case 'settled':

@@ -8,12 +8,11 @@ import {
   type SenderState,
 } from '@hallbeam/mirror-protocol/sender'
 import type { ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import { Button } from '../components/Button'
 import { Heading } from '../components/Heading'
 import { Hint } from '../components/Hint'
 import { Screen } from '../components/Screen'
-import { usePalette } from '../theme/usePalette'
+import { Spinner } from '../components/Spinner'
 import { CodeForm } from './CodeForm'
 import { PresentingScreen } from './PresentingScreen'
 import { TakeoverScreen } from './TakeoverScreen'
@@ -32,7 +31,6 @@ export interface SessionScreenProps {
 export function SessionScreen(props: SessionScreenProps): ReactElement {
   const { state, platform, controls } = props
   const { connectionName } = state.target
-  const { accent } = usePalette()
 
   switch (state.phase) {
     case 'capturing':
@@ -43,7 +41,7 @@ export function SessionScreen(props: SessionScreenProps): ReactElement {
           heading={<Heading {...getProgressNotice(state.phase, connectionName, platform)} />}
           actions={<Button variant="secondary" label="Cancel" onPress={controls.stop} />}
         >
-          <ActivityIndicator color={accent} aria-hidden />
+          <Spinner />
         </Screen>
       )
     case 'codeRefused':
