@@ -93,7 +93,7 @@ export function getPresentationNotice(presentation: Presentation, name: string):
       tone: 'warning',
       title: 'You’re presenting without sound',
       message:
-        'Change what’s shared: pick a browser tab, and switch on its audio before you confirm.',
+        'Share a Chrome or Edge tab with its audio switched on. Firefox and Safari can’t send sound.',
     }
   }
   return {
