@@ -34,8 +34,8 @@ test('only the newest group asks Android for the focus and gets the keys', () =>
 
   pressBack()
 
-  expect(getButton('Dialog').props).toMatchObject({ hasTVPreferredFocus: true, tabIndex: 0 })
-  expect(getButton('Screen').props).toMatchObject({ hasTVPreferredFocus: false, tabIndex: -1 })
+  expect(getButton('Dialog').props).toMatchObject({ hasTVPreferredFocus: true, focusable: true })
+  expect(getButton('Screen').props).toMatchObject({ hasTVPreferredFocus: false, focusable: false })
   expect([onScreenBack.mock.calls.length, onDialogBack.mock.calls.length]).toEqual([0, 1])
 })
 

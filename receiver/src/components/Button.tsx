@@ -47,6 +47,8 @@ export function Button({
       role="button"
       aria-label={label}
       // Not `disabled`: Android applies props in no fixed order, and refuses a disabled view the focus.
+      focusable={isActive}
+      // react-native-web reads only `tabIndex`, and react-native-tvos only `focusable`.
       tabIndex={isActive ? 0 : -1}
       hasTVPreferredFocus={isActive && hasPreferredFocus}
       onFocus={() => setHasFocus(true)}
