@@ -17,6 +17,9 @@ jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({
   default: 'RNCWebView',
   Commands: {},
 }))
+jest.mock('../../../modules/kiosk/UnattendedWebContainer', () => ({
+  UnattendedWebContainer: 'UnattendedWebContainer',
+}))
 
 const onReady = jest.fn()
 const onError = jest.fn()
@@ -81,15 +84,15 @@ test.each([
   expect(Linking.canOpenURL).not.toHaveBeenCalled()
 })
 
-test('the page sits in a view that blocks the focus of its descendants', () => {
-  expect(screen.UNSAFE_getAllByProps({ tvFocusable: false })).not.toHaveLength(0)
+test('the page is inside the native view that blocks its dialogs and its focus', () => {
+  expect(screen.toJSON()).toMatchObject({ type: 'UnattendedWebContainer' })
 })
 
 test.each([
   ['Content-Type', 'application/pdf'],
   ['Content-Disposition', 'attachment; filename=menu'],
 ])(
-  'an address with %s: %s fails without a web view, which would download it',
+  'an address with %s: %s fails without a web view, which would stay blank',
   async (name, value) => {
     await renderView(async () => new Response(null, { headers: { [name]: value } }))
 

@@ -1,16 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
-import { StyleSheet, TVFocusGuideView } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { WebView } from 'react-native-webview'
+import { UnattendedWebContainer } from '../../../modules/kiosk/UnattendedWebContainer'
 import { isDownloadUrl } from './downloadDetection'
 import type { LoadingViewProps } from './signagePlatform'
 
 /** Android reports a failed load as finished just before its error, and paints after finishing. */
 export const SETTLE_DELAY_MS = 400
 const ALLOWED_URL_PATTERN = /^(https?:|about:(blank|srcdoc)$)/i
-/** A script dialog is a window of its own, which would take the remote and cover an alert. */
-const DISABLE_DIALOGS_SCRIPT = `
-  window.alert = window.confirm = window.prompt = window.print = window.open = function () { return null };
-  true;`
 
 /** A top-level page that cannot take the focus, make a sound, or open a window or another app. */
 export function NativeWebsiteView({
@@ -49,15 +46,12 @@ export function NativeWebsiteView({
 
   if (!isPage) return null
   return (
-    <TVFocusGuideView focusable={false} style={styles.container}>
+    <UnattendedWebContainer style={styles.container}>
       <WebView
         source={{ uri }}
         // The library hands every URL outside this list to Linking, which opens other apps.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={(request) => ALLOWED_URL_PATTERN.test(request.url)}
-        injectedJavaScriptBeforeContentLoaded={DISABLE_DIALOGS_SCRIPT}
-        injectedJavaScript={DISABLE_DIALOGS_SCRIPT}
-        javaScriptCanOpenWindowsAutomatically={false}
         // Nobody taps a TV, so only muted media plays: a page stays silent under a silent alert.
         mediaPlaybackRequiresUserAction
         showsVerticalScrollIndicator={false}
@@ -71,8 +65,8 @@ export function NativeWebsiteView({
         }
         onRenderProcessGone={() => handleFailure('The website crashed')}
       />
-    </TVFocusGuideView>
+    </UnattendedWebContainer>
   )
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'none' } })
+const styles = StyleSheet.create({ container: { flex: 1 } })

@@ -1,10 +1,7 @@
 const PROBE_TIMEOUT_MS = 3000
 const DISPLAYABLE_TYPE_PATTERN = /^(text\/(html|plain)|application\/xhtml|image\/|video\/)/i
 
-/**
- * Whether `url` is a file, such as a PDF, that Android's web view would not show. The library would
- * save it to the Downloads directory on every loop, and has no option against that.
- */
+/** Whether `url` is a file, such as a PDF, for which Android's web view would stay blank. */
 export async function isDownloadUrl(url: string): Promise<boolean> {
   const controller = new AbortController()
   const timerId = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS)
