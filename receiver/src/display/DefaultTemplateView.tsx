@@ -15,6 +15,8 @@ import { textStyles } from '../components/textStyles'
 
 const NAME_BOX = { width: 660, height: 150 }
 const NAME_LINE_HEIGHT_RATIO = 1.16
+/** The words after the last digit. Other locales put spaces before or inside the time. */
+const DAY_PERIOD_PATTERN = /\s([a-z][a-z.\s]*)$/i
 
 export interface DefaultTemplateViewProps {
   name: string
@@ -33,7 +35,7 @@ function getNameFontSize(name: string): number {
 
 export function DefaultTemplateView(props: DefaultTemplateViewProps): ReactElement {
   const { name, location, nowMs, timeZone, presenterUrl } = props
-  const [time, dayPeriod] = formatInTimeZone(nowMs, 'time', timeZone).split(/\s/)
+  const [time, dayPeriod] = formatInTimeZone(nowMs, 'time', timeZone).split(DAY_PERIOD_PATTERN)
   const fontSize = getNameFontSize(name)
   const lineHeight = Math.round(fontSize * NAME_LINE_HEIGHT_RATIO)
 
@@ -44,7 +46,7 @@ export function DefaultTemplateView(props: DefaultTemplateViewProps): ReactEleme
         <View style={styles.clock} testID="clock">
           <Text style={styles.time}>
             {time}
-            <Text style={styles.dayPeriod}> {dayPeriod}</Text>
+            {dayPeriod && <Text style={styles.dayPeriod}> {dayPeriod}</Text>}
           </Text>
           <Text style={textStyles.body}>{formatInTimeZone(nowMs, 'date', timeZone)}</Text>
         </View>
