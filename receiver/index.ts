@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import { randomUUID } from 'expo-crypto'
 import { createExpoAlertPlatform } from './src/platform/alerts/expoAlertPlatform'
 import { readAndroidDeviceInfo } from './src/platform/androidDeviceInfo'
+import { androidKeyValueStore } from './src/platform/androidKeyValueStore'
 import {
   androidKiosk,
   androidRemoteControl,
@@ -11,6 +11,7 @@ import {
 import { createAndroidNetworkMonitor } from './src/platform/androidNetworkMonitor'
 import { androidSecureStore } from './src/platform/androidSecureStore'
 import { createDeviceClock } from './src/platform/deviceClock'
+import { followDeviceDateSettings } from './src/platform/deviceDateSettings'
 import { appForegroundState } from './src/platform/foregroundState'
 import { createMirroringPlatform } from './src/platform/mirroring/createMirroringPlatform'
 import { createExpoSignagePlatform } from './src/platform/signage/expoSignagePlatform'
@@ -18,13 +19,15 @@ import { createSocketNotifier } from './src/platform/socketNotifier'
 import { createRoot } from './src/root/createRoot'
 import { createServerSubscriptionStatus } from './src/subscription/subscriptionStatus'
 
+followDeviceDateSettings(appForegroundState)
+
 const deviceClock = createDeviceClock(getElapsedRealtimeMs)
 
 registerRootComponent(
   createRoot({
     deviceInfo: readAndroidDeviceInfo(),
     deviceClock,
-    keyValueStore: AsyncStorage,
+    keyValueStore: androidKeyValueStore,
     secureStore: androidSecureStore,
     fetch: (request) => fetch(request),
     notifier: createSocketNotifier(deviceClock),

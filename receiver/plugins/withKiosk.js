@@ -1,6 +1,8 @@
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins')
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins')
 
 const HOME_CATEGORY = 'android.intent.category.HOME'
+/** The default of 6 MB does not hold the longest playlist beside long alerts and queued reports. */
+const DATABASE_SIZE_PROPERTY = { name: 'AsyncStorage_db_size_in_MB', value: '32' }
 
 const ACTIVITY_ATTRIBUTES = {
   'android:screenOrientation': 'landscape',
@@ -30,6 +32,10 @@ function hasName(elements, name) {
 
 /** Running it twice changes nothing, as `expo prebuild` without `--clean` requires. */
 function applyKioskManifest(androidManifest) {
+  // A right-to-left device language would swap `left` and `right`. Each text sets its own direction.
+  AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest).$['android:supportsRtl'] =
+    'false'
+
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(androidManifest)
   Object.assign(activity.$, ACTIVITY_ATTRIBUTES)
 
@@ -50,9 +56,21 @@ function applyKioskManifest(androidManifest) {
   return androidManifest
 }
 
+function withDatabaseSize(config) {
+  const { name, value } = DATABASE_SIZE_PROPERTY
+  return withGradleProperties(config, (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      name,
+      value,
+    ),
+  }))
+}
+
 /** List it before config-tv: mods run in reverse order, and that one deletes the orientation. */
 module.exports = function withKiosk(config) {
-  return withAndroidManifest(config, (mod) => ({
+  return withAndroidManifest(withDatabaseSize(config), (mod) => ({
     ...mod,
     modResults: applyKioskManifest(mod.modResults),
   }))

@@ -2,7 +2,8 @@ const { applyKioskManifest } = jest.requireActual('./withKiosk')
 
 function createManifest() {
   const activity = { $: { 'android:name': '.MainActivity' }, 'intent-filter': [] }
-  return { manifest: { application: [{ activity: [activity] }] } }
+  const application = { $: { 'android:name': '.MainApplication' }, activity: [activity] }
+  return { manifest: { application: [application] } }
 }
 
 test('a second prebuild adds nothing to the manifest', () => {

@@ -36,6 +36,7 @@ async function checkAppManifest(manifestPath: string): Promise<void> {
   assert.equal(activity.$['android:screenOrientation'], 'landscape')
   assert.equal(application['android:banner'], '@drawable/tv_banner')
   assert.equal(application['android:allowBackup'], 'false')
+  assert.equal(application['android:supportsRtl'], 'false')
   assert.equal(application['android:usesCleartextTraffic'], 'true')
   // With the callback enabled, Android delivers no key event for Back.
   assert.equal(application['android:enableOnBackInvokedCallback'], 'false')

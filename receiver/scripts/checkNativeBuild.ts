@@ -13,7 +13,12 @@ const PROJECT_DIRECTORY = resolve(__dirname, '..')
 const PREBUILD_INPUTS = ['package.json', 'app.json', 'index.ts', 'assets', 'modules', 'plugins']
 const DEVELOPMENT_SOURCE_PATTERN = /\/(dev|test)\/|\.test\.tsx?$/
 const DEVELOPMENT_STRINGS = ['hallbeam-demo', '@example.edu', '/dev/pairing', 'localhost:4000']
-const AUTOLINKED_CLASSES = ['KioskModule', 'KioskPackage', 'MirrorReceiverModule']
+const AUTOLINKED_CLASSES = [
+  'KioskModule',
+  'KioskPackage',
+  'MirrorReceiverModule',
+  'MirrorReceiverPackage',
+]
 
 function runTool(workingDirectory: string, ...commandArguments: string[]): string {
   return execFileSync('npx', ['--no-install', ...commandArguments], {
@@ -55,6 +60,8 @@ async function checkAndroidProject(copyDirectory: string): Promise<void> {
 
   const mainDirectory = join(copyDirectory, 'android/app/src/main')
   await checkAndroidManifest(join(mainDirectory, 'AndroidManifest.xml'))
+  const gradleProperties = readFileSync(join(copyDirectory, 'android/gradle.properties'), 'utf8')
+  assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=\d+$/m)
   const banner = await sharp(join(mainDirectory, 'res/drawable-xhdpi/tv_banner.png')).metadata()
   assert.deepEqual([banner.width, banner.height], [320, 180], 'The TV banner is not 320×180')
 }
