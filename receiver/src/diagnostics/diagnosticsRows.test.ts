@@ -19,7 +19,7 @@ const SOURCES: DiagnosticsSources = {
   },
   subscription: { status: 'active', changedAt: new Date(0).toISOString() },
   status: {
-    activeAlertCount: 0,
+    activeAlertIds: [],
     presenterName: null,
     mirroringCode: '4827',
     lanUrl: 'http://192.0.2.41:8000',

@@ -2,7 +2,7 @@ import type { DisplayFeature, ReadonlyStore } from './featureContext'
 
 /** What the rest of the receiver reads from signage, mirroring and alerts. */
 export interface FeatureStatus {
-  activeAlertCount: number
+  activeAlertIds: string[]
   /** Non-null while a session is on screen. */
   presenterName: string | null
   /** Null while the engine is not running. */

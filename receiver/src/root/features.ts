@@ -29,7 +29,7 @@ export function createFeatures(context: FeatureContext, platforms: FeaturePlatfo
     const { presenter, code, engineStatus, lanUrl } = mirroring.store.getState()
     const { nowPlaying, storedFileCount, totalFileCount } = signage.store.getState()
     return {
-      activeAlertCount: alerts.store.getState().alerts.length,
+      activeAlertIds: alerts.store.getState().alerts.map(({ id }) => id),
       presenterName: presenter?.sender.name ?? null,
       mirroringCode: engineStatus === 'running' ? code : null,
       lanUrl,
