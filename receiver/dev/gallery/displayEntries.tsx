@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { ConnectionDetailsView } from '../../src/display/ConnectionDetailsView'
 import { DefaultTemplateView } from '../../src/display/DefaultTemplateView'
 import { Footer } from '../../src/display/Footer'
+import { OfflineNotice } from '../../src/display/OfflineNotice'
 import { SecondCodeView } from '../../src/display/SecondCodeView'
 import { BlockedView } from '../../src/subscription/BlockedView'
 import type { GalleryEntry } from './galleryEntry'
@@ -58,6 +59,11 @@ export const displayEntries: GalleryEntry[] = [
     id: 'idle-no-footer',
     title: 'Default template, footer hidden',
     render: () => renderIdle({ hasFooter: false, location: '' }),
+  },
+  {
+    id: 'idle-no-footer-offline',
+    title: 'Default template, footer hidden, offline',
+    render: () => renderIdle({ hasFooter: false }, <OfflineNotice />),
   },
   {
     id: 'idle-mirroring-off',

@@ -11,13 +11,10 @@ interface DiagnosticsPanelProps {
   onExit(): void
 }
 
-export function DiagnosticsPanel({
-  onActivity,
-  onExit,
-}: DiagnosticsPanelProps): ReactElement | null {
+export function DiagnosticsPanel({ onActivity, onExit }: DiagnosticsPanelProps): ReactElement {
   const receiver = useReceiver()
   const { core } = receiver
-  const { response, ...sync } = useStore(core.syncStore)
+  const sync = useStore(core.syncStore)
   const device = useStore(core.deviceStore)
   const status = useStore(receiver.features.statusStore)
   const { subscription } = useStore(receiver.subscriptionStore)
@@ -47,10 +44,9 @@ export function DiagnosticsPanel({
     )
   }
 
-  if (!response) return null
   const { appVersion } = core.services.deviceInfo
-  const { minimumAppVersion } = response.settings
-  const sources = { appVersion, nowMs, device, subscription, status, sync: { ...sync, response } }
+  const minimumAppVersion = sync.response?.settings.minimumAppVersion ?? null
+  const sources = { appVersion, nowMs, device, subscription, status, sync }
   return (
     <DiagnosticsView
       rows={listDiagnosticsRows(sources)}

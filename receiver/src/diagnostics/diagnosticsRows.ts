@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import type { Tone } from '../components/StatusDot'
 import type { NetworkDetails } from '../platform/networkMonitor'
 import type { DeviceState } from '../root/core'
-import type { SyncResponse, SyncState } from '../root/featureContext'
+import type { SyncState } from '../root/featureContext'
 import type { FeatureStatus } from '../root/featureStatus'
 import { getRemainingServiceMs } from '../subscription/subscriptionRules'
 import type { Subscription } from '../subscription/subscriptionStatus'
@@ -25,7 +25,7 @@ export interface DiagnosticsSources {
   appVersion: string
   nowMs: number
   device: Pick<DeviceState, 'deviceId' | 'network'>
-  sync: SyncState & { response: SyncResponse }
+  sync: SyncState
   subscription: Subscription | null
   status: FeatureStatus
 }
@@ -39,7 +39,7 @@ export function isUpdateRequired(appVersion: string, minimumVersion: string | nu
 
 function describeNetwork({ device: { network }, sync }: DiagnosticsSources): RowContent {
   if (!network) return ['Unknown', 'warning']
-  const wifiName = network.type === 'wifi' && (network.wifiName ?? sync.response.display.wifiName)
+  const wifiName = network.type === 'wifi' && (network.wifiName ?? sync.response?.display.wifiName)
   const value = [NETWORK_NAMES[network.type], wifiName].filter(Boolean).join(' · ')
   return [value, network.type === 'none' ? 'error' : 'success']
 }
@@ -62,7 +62,7 @@ function describeSubscription({ subscription, nowMs }: DiagnosticsSources): RowC
 }
 
 function describeMirroring({ status, sync }: DiagnosticsSources): RowContent {
-  if (sync.response.display.mirroringMode === 'disabled') return ['Turned off', 'success']
+  if (sync.response?.display.mirroringMode === 'disabled') return ['Turned off', 'success']
   if (status.mirroringCode === null) return ['Not running', 'error']
   if (status.presenterName !== null) return ['Presenting', 'success']
   return status.lanUrl ? ['Ready', 'success'] : ['Ready · only through the server', 'warning']
@@ -70,6 +70,7 @@ function describeMirroring({ status, sync }: DiagnosticsSources): RowContent {
 
 function describeSignage({ status, sync }: DiagnosticsSources): RowContent {
   const { storedFileCount, totalFileCount } = status
+  if (!sync.response) return ['Unknown', 'warning']
   if (!sync.response.playlist) return ['No playlist', 'success']
   if (totalFileCount === 0) return ['No files needed', 'success']
   const value = `${storedFileCount} of ${totalFileCount} ${totalFileCount === 1 ? 'file' : 'files'} stored`
@@ -78,11 +79,11 @@ function describeSignage({ status, sync }: DiagnosticsSources): RowContent {
 
 export function listDiagnosticsRows(sources: DiagnosticsSources): DiagnosticsRow[] {
   const { appVersion, device } = sources
-  const { display, settings } = sources.sync.response
-  const isOutdated = isUpdateRequired(appVersion, settings.minimumAppVersion)
+  const { response } = sources.sync
+  const isOutdated = isUpdateRequired(appVersion, response?.settings.minimumAppVersion ?? null)
   const ipAddress = device.network?.ipAddress
   const contents: Record<string, RowContent> = {
-    Name: [display.name, 'success'],
+    Name: response ? [response.display.name, 'success'] : ['Unknown', 'warning'],
     'Device ID': [device.deviceId, 'success'],
     'App version': [appVersion, isOutdated ? 'warning' : 'success'],
     Network: describeNetwork(sources),

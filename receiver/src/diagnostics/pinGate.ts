@@ -50,7 +50,9 @@ export function createPinGate(core: Core): PinGate {
       setFailureCount((await slot.read()) ?? 0)
     },
     async checkPin(pin) {
-      const adminPin = core.syncStore.getState().response?.settings.adminPin
+      const adminPin =
+        core.syncStore.getState().response?.settings.adminPin ??
+        (await core.displayCache.readAdminPin().catch(() => null))
       if (!adminPin || getRemainingLockoutMs() > 0) return false
       const isCorrect = await matchesHash(pin, adminPin)
       setFailureCount(isCorrect ? 0 : failureCount + 1)

@@ -9,6 +9,7 @@ import { SignageLayer } from '../signage/SignageLayer'
 import { ConnectionDetails } from './ConnectionDetails'
 import { DefaultTemplate } from './DefaultTemplate'
 import { Footer } from './Footer'
+import { OfflineNotice } from './OfflineNotice'
 import { useConnectionInfo } from './useConnectionInfo'
 
 /** Signage and the footer, then the stream, then the connection details, back to front. */
@@ -28,6 +29,7 @@ export function DisplayLayers({ response }: { response: SyncResponse }): ReactEl
         </RecoveryBoundary>
       </View>
       {showFooter && <Footer info={info} isServerReachable={isServerReachable} />}
+      {!showFooter && !isServerReachable && <OfflineNotice />}
       <RecoveryBoundary name="mirroring" fallback={isMirroring && defaultTemplate}>
         <MirroringLayer feature={features.mirroring} />
       </RecoveryBoundary>

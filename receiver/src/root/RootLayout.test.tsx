@@ -5,7 +5,7 @@ import { startPairedReceiver, type ReceiverHarness } from '../../test/receiverHa
 import { TEST_PIN } from '../../test/simulatedServer'
 import * as alertScreenModule from '../alerts/AlertScreen'
 import { RemoteControlContext } from '../components/focus'
-import { IDLE_TIMEOUT_MS } from '../diagnostics/DiagnosticsScreen'
+import { IDLE_TIMEOUT_MS } from '../diagnostics/PinProtectedDiagnostics'
 import { DETAILS_DURATION_MS } from '../display/ConnectionDetails'
 import * as footerModule from '../display/Footer'
 import * as mirroringLayerModule from '../mirroring/MirroringLayer'
@@ -17,10 +17,14 @@ import { RENDER_RETRY_DELAY_MS } from './RecoveryBoundary'
 jest.mock('../components/fonts', () => ({ useAreFontsSettled: () => true }))
 jest.mock('@expo/vector-icons/Feather', () => 'Feather')
 
+// The first test also transforms and loads every route.
+jest.setTimeout(60_000)
+
 afterEach(() => jest.restoreAllMocks())
 
-async function renderReceiver() {
-  const harness: ReceiverHarness = await startPairedReceiver()
+async function renderReceiver(prepare?: (harness: ReceiverHarness) => Promise<void>) {
+  const harness = await startPairedReceiver()
+  await prepare?.(harness)
   const { clock, receiver, services } = harness
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ReceiverContext value={receiver}>
@@ -110,6 +114,44 @@ test('the connection details close after 15 s', async () => {
   expect(screen.queryByText('Present on this display')).toBeNull()
 })
 
+test('with the footer hidden, an outage is shown until the server is back', async () => {
+  const { receiver, server, setFault } = await renderReceiver()
+  server.content = { display: { showFooter: false } }
+  await act(receiver.resync)
+
+  await act(() => setFault('outage'))
+  await act(receiver.resync)
+  expect(screen.getByText('Offline · Alerts unavailable')).toBeOnTheScreen()
+
+  await act(() => setFault(null))
+  expect(screen.queryByText('Offline · Alerts unavailable')).toBeNull()
+})
+
+describe('with neither cache nor server', () => {
+  async function restartWithoutCache(harness: ReceiverHarness): Promise<void> {
+    await harness.setFault('outage')
+    harness.device.keyValueStore.entries.delete('displayCache')
+    await harness.restart()
+  }
+
+  test('the admin PIN opens Diagnostics from Startup', async () => {
+    const { openDiagnostics } = await renderReceiver(restartWithoutCache)
+    expect(screen.getByTestId('startup')).toBeOnTheScreen()
+
+    await openDiagnostics()
+
+    expect(screen.getByRole('button', { name: 'Unpair' })).toBeOnTheScreen()
+  })
+
+  test('a wrong PIN opens nothing', async () => {
+    const { pressKeys } = await renderReceiver(restartWithoutCache)
+
+    await pressKeys('longBack', ...'000000')
+
+    expect(await screen.findByText('That PIN is wrong. Try again.')).toBeOnTheScreen()
+  })
+})
+
 describe('Diagnostics', () => {
   test('stays locked after a wrong PIN', async () => {
     const { pressKeys } = await renderReceiver()
@@ -133,7 +175,7 @@ describe('Diagnostics', () => {
     await pressKeys('longBack')
 
     expect(screen.getByText('Enter the admin PIN')).toBeOnTheScreen()
-  }, 60_000)
+  })
 
   test('shows "Update required" below the minimum version', async () => {
     const { openDiagnostics, receiver, server } = await renderReceiver()

@@ -24,6 +24,9 @@ export function StartupView({ isRetrying }: { isRetrying: boolean }): ReactEleme
       <Text style={textStyles.body}>
         {isRetrying ? "Can't reach the service. Retrying…" : 'Starting…'}
       </Text>
+      {isRetrying && (
+        <Text style={textStyles.caption}>Administrators: hold Back for Diagnostics</Text>
+      )}
     </Screen>
   )
 }

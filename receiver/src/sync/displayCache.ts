@@ -34,6 +34,8 @@ export interface CachedSync {
 
 export interface DisplayCache {
   read(): Promise<CachedSync | null>
+  /** The PIN's hash is stored apart, so it outlives a damaged cache. */
+  readAdminPin(): Promise<SyncResponse['settings']['adminPin'] | null>
   write(sync: CachedSync): Promise<void>
   clear(): Promise<void>
 }
@@ -52,6 +54,7 @@ export function createDisplayCache(store: KeyValueStore, secureStore: KeyValueSt
         response: { ...response, settings: { ...response.settings, adminPin } },
       }
     },
+    readAdminPin: adminPinSlot.read,
     async write({ response, lastSyncAtMs }) {
       const { adminPin, ...settings } = response.settings
       await Promise.all([
