@@ -16,9 +16,3 @@ export function formatCsv(rows: CsvRow[]): string {
 export function startCsvResponse(response: Response, fileName: string): void {
   response.attachment(fileName).type('text/csv').write('\ufeff')
 }
-
-/** The first of `rows` is the header. */
-export function sendCsv(response: Response, fileName: string, rows: CsvRow[]): void {
-  startCsvResponse(response, fileName)
-  response.end(formatCsv(rows))
-}
