@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
 import { describe, expect, it } from 'vitest'
 import {
   drawPicture,
@@ -26,6 +28,22 @@ describe('uploading a video', () => {
       sizeBytes: bytes.length,
       checksum: createHash('md5').update(bytes).digest('hex'),
     })
+  })
+
+  it.each([
+    ['location-loci.mp4', 'loci'],
+    ['location-xyz.mov', '+48.8577'],
+    ['location-keys.mov', '+48.8577'],
+  ])('erases the location of %s and keeps it playable', async (fileName, locationText) => {
+    const { editor, mediaDirectory } = await startSignageServer()
+    const bytes = readFixture(fileName)
+    const { id, checksum } = await uploadFile(editor, fileName, bytes)
+    const storedBytes = readFileSync(path.join(mediaDirectory, id))
+
+    expect(bytes.includes(locationText)).toBe(true)
+    expect(storedBytes.includes(locationText)).toBe(false)
+    expect(storedBytes).toHaveLength(bytes.length)
+    expect(await uploadFile(editor, fileName, storedBytes)).toMatchObject({ checksum, width: 160 })
   })
 })
 

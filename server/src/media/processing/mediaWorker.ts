@@ -6,6 +6,7 @@ import sharp from 'sharp'
 import { isDiskFullError } from '../diskSpace.js'
 import { convertImage, createThumbnail } from './convertImage.js'
 import { detectFormat } from './detectFormat.js'
+import { eraseVideoLocation } from './eraseVideoLocation.js'
 import { inspectVideo } from './inspectVideo.js'
 import { MediaRefusal, type MediaRefusalCode } from './mediaRefusal.js'
 
@@ -19,7 +20,7 @@ console.log = () => undefined
 
 export interface ProcessingTask {
   fileName: string
-  /** Holds the upload. For an image, the task replaces it with what displays will download. */
+  /** Holds the upload. The task replaces it with what displays will download. */
   filePath: string
   /** Written for an image only. */
   thumbnailPath: string
@@ -51,6 +52,7 @@ async function prepareFile(task: ProcessingTask): Promise<MediaProperties> {
   const { kind, mime } = await detectFormat(task.filePath, task.fileName)
   if (kind === 'video') {
     const video = await inspectVideo(task.filePath)
+    if (mime !== 'video/webm') await eraseVideoLocation(task.filePath)
     return { kind, mime, ...video, ...(await measureFile(task.filePath)) }
   }
   const image = await convertImage(task.filePath, mime)
