@@ -173,6 +173,20 @@ describe('an alert that leaves the feed', () => {
       expect(await syncAlerts(display)).toEqual([])
     }
   })
+
+  it.each([
+    ['is absent', [createAtomFeed([])]],
+    ['has returned', [createAtomFeed([]), createCapXml()]],
+  ])('obeys an End alert that is confirmed when it %s', async (_state, earlierPages) => {
+    const { administrator, display, poll } = await startFeedScenario({ '/feed': createCapXml() })
+    const [alert] = await syncAlerts(display)
+    for (const page of earlierPages) await poll(page)
+
+    await administrator.request.post(`/admin/alerts/${alert?.id}/end`).expect(200)
+    await poll(createCapXml())
+
+    expect(await syncAlerts(display)).toEqual([])
+  })
 })
 
 describe('failures', () => {

@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { publishAlertChanges } from '../alerts/alertPublisher.js'
 import { meetsMinimumSeverity } from '../alerts/alertSeverity.js'
+import { createLocationTarget, hasRecipients } from '../alerts/alertTargets.js'
 import { MAX_HEADLINE_LENGTH } from '../alerts/displayAlertSchemas.js'
 import { getSilentKeywords } from '../alerts/silentKeywords.js'
 import type { CapMessage } from '../cap/capTypes.js'
@@ -16,6 +17,7 @@ import { registerMessage, type IngestionScope, type RegisteredMessage } from './
 const BATCH_SIZE = 50
 const DUPLICATE_REASON =
   'A message with this sender, identifier, sent time and type had already arrived.'
+const NO_RECIPIENTS_WARNING = 'No display is in this link’s locations, so nobody sees it.'
 
 /**
  * Applies `capMessages` in batches, so that a long feed cannot delay other work. The order does not
@@ -53,10 +55,11 @@ function ingestBatch(
   const { changes, results } = database.transaction(() => {
     const messages = capMessages.map((cap) => registerMessage(scope, cap))
     const { changes, effects } = reconcileAlerts(scope, selectPendingMessages(provider, messages))
+    const alertWarnings = changes.added.length > 0 ? listTargetWarnings(scope) : []
     // A feed repeats its messages in every poll, so only a webhook's duplicates are logged.
     const results = messages
       .filter((message) => !provider.feed || message.novelty === 'new' || effects.has(message))
-      .map((message) => createResult(message, effects.get(message)))
+      .map((message) => createResult(message, effects.get(message), alertWarnings))
     appendLogEntries(database, provider.id, results, scope.now)
     return { changes, results }
   })()
@@ -81,9 +84,18 @@ function selectPendingMessages(
   return [...new Map(pendingMessages.map((message) => [message.id, message])).values()]
 }
 
+/** A link names its locations as text, so moving their displays leaves it without any. */
+function listTargetWarnings({ database, provider }: IngestionScope): string[] {
+  const target = createLocationTarget(provider.locations)
+  const isAddressable =
+    target.kind === 'all' || hasRecipients(database, provider.organizationId, target)
+  return isAddressable ? [] : [NO_RECIPIENTS_WARNING]
+}
+
 function createResult(
   { cap, interpretation, novelty }: RegisteredMessage,
-  effect?: MessageEffect,
+  effect: MessageEffect | undefined,
+  alertWarnings: string[],
 ): MessageResult {
   const { identifier, sender, status, messageType, infos, warnings } = cap
   const isIgnored = novelty === 'new' && interpretation.kind === 'ignored'
@@ -98,7 +110,7 @@ function createResult(
       : truncateAtWord(infos[0]?.headline || infos[0]?.event || '', MAX_HEADLINE_LENGTH)
   return {
     outcome,
-    reason: [reason, ...warnings].join(' '),
+    reason: [reason, ...(effect?.addedAlert ? alertWarnings : []), ...warnings].join(' '),
     alertId,
     message: { identifier, sender, status, messageType, headline, sentAt: toIsoTime(cap.sentAt) },
   }

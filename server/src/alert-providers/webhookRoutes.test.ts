@@ -183,3 +183,12 @@ describe('refusals', () => {
     expect(await syncAlerts(display)).toEqual([])
   })
 })
+
+it('logs that an alert reached nobody after its link’s location was renamed', async () => {
+  const { administrator, display, webhook } = await startWebhookScenario({ locations: ['North'] })
+  await administrator.request
+    .patch(`/admin/displays/${display.id}`)
+    .send({ location: 'North Campus' })
+    .expect(200)
+  expect((await webhook.send()).reason).toContain('No display is in this link’s locations')
+})

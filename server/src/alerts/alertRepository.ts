@@ -90,7 +90,7 @@ export function getVisibleAlert(
   user: OrganizationUser,
   alertId: string,
 ): StoredAlert {
-  const values = { alertId, ...getScope(user) }
+  const values = { alertId, ...getAlertScope(user) }
   const [alert] = selectAlerts(database, `id = :alertId AND ${IS_VISIBLE}`, values)
   if (!alert) throw createNotFoundError('alert')
   return alert
@@ -105,6 +105,15 @@ export function findAlertByProviderRef(
   return selectAlerts(database, condition, { organizationId, providerRef })[0]
 }
 
+/** A message has one alert for each time that it has entered its feed. */
+export function findLatestMessageAlert(
+  database: Database,
+  messageId: number | null,
+): StoredAlert | undefined {
+  const condition = 'message_id = :messageId ORDER BY rowid DESC LIMIT 1'
+  return selectAlerts(database, condition, { messageId })[0]
+}
+
 export function listVisibleAlerts(
   database: Database,
   user: OrganizationUser,
@@ -112,7 +121,7 @@ export function listVisibleAlerts(
   now: number,
 ): Page<StoredAlert> {
   const condition = `${IS_VISIBLE} AND ${STATE_CONDITIONS[query.state ?? 'any']}`
-  const values = { ...getScope(user), ...getPageBounds(query), now }
+  const values = { ...getAlertScope(user), ...getPageBounds(query), now }
   const countSql = `SELECT COUNT(*) AS totalCount FROM alerts WHERE ${condition}`
   const order = 'ORDER BY created_at DESC, rowid DESC LIMIT :limit OFFSET :offset'
   return {
@@ -167,7 +176,11 @@ export function deleteOneAlertCreatedBefore(database: Database, time: number, no
   getStatement(database, sql).run({ time, now })
 }
 
-function getScope(user: OrganizationUser): { organizationId: string; locations: string | null } {
+/** `locations` is a JSON array for an alert sender, and null for an administrator. */
+export function getAlertScope(user: OrganizationUser): {
+  organizationId: string
+  locations: string | null
+} {
   const locations = user.role === 'alert_sender' ? JSON.stringify(user.locations) : null
   return { organizationId: user.organizationId, locations }
 }

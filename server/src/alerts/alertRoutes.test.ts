@@ -174,6 +174,28 @@ describe('an alert sender', () => {
     }
   })
 
+  it('cannot name an unpaired display elsewhere, whose next device would show the alert', async () => {
+    const { administrator, sender, display, southDisplay } = await startTwoLocationScenario()
+    await administrator.request.post(`/admin/displays/${southDisplay.id}/unpair`).expect(204)
+    const target = { kind: 'displays', displayIds: [display.id, southDisplay.id] }
+    await sender.request
+      .post('/admin/alerts')
+      .send({ ...MANUAL_ALERT, target })
+      .expect(403)
+  })
+
+  it('gets the proof of delivery of their own locations only', async () => {
+    const { administrator, sender, display, southDisplay } = await startTwoLocationScenario()
+    const path = `/admin/alerts/${(await sendAlert(administrator)).id}/deliveries`
+
+    const page = await sender.request.get(path).expect(200)
+    const csv = await sender.request.get(`${path}.csv`).expect(200)
+
+    expect(page.body).toMatchObject({ items: [{ displayId: display.id }], totalCount: 1 })
+    expect(csv.text).toContain(display.id)
+    expect(csv.text).not.toContain(southDisplay.id)
+  })
+
   it('sees the alerts that touch their locations, and ends only those within them', async () => {
     const { administrator, sender, display } = await startTwoLocationScenario()
     const wide = await sendAlert(administrator, { headline: 'Wide' })

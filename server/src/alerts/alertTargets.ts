@@ -42,6 +42,15 @@ export function countRecipients(
   return getRequiredRow<{ recipientCount: number }>(database, sql, values).recipientCount
 }
 
+export function hasRecipients(
+  database: Database,
+  organizationId: string,
+  target: AlertTarget,
+): boolean {
+  const values = getRecipientValues(organizationId, target)
+  return getStatement(database, `SELECT 1 ${FROM_RECIPIENTS} LIMIT 1`).get(values) !== undefined
+}
+
 export function isRecipient(target: AlertTarget, display: Recipient): boolean {
   if (target.kind === 'locations') return target.locations.includes(display.location)
   return target.kind === 'all' || target.displayIds.includes(display.id)
@@ -63,6 +72,21 @@ export function isTargetAllowed(
   const locations =
     target.kind === 'locations'
       ? target.locations
-      : listRecipients(database, user.organizationId, target).map(({ location }) => location)
+      : listDisplayLocations(database, user.organizationId, target.displayIds)
   return locations.every((location) => user.locations.includes(location))
+}
+
+/** Includes unpaired displays, because a replacement device shows the alerts of its record. */
+function listDisplayLocations(
+  database: Database,
+  organizationId: string,
+  displayIds: string[],
+): string[] {
+  return getStatement<{ location: string }>(
+    database,
+    `SELECT DISTINCT location FROM displays
+     WHERE id IN (SELECT value FROM json_each(?)) AND +organization_id = ?`,
+  )
+    .all(JSON.stringify(displayIds), organizationId)
+    .map(({ location }) => location)
 }

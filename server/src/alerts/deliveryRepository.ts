@@ -8,6 +8,14 @@ import type { StoredAlert } from './storedAlert.js'
 // A display's corrected clock is off by at most the round trip of its last sync.
 const MAX_CLOCK_ERROR_MS = 5 * SECOND_MS
 const STATE_CONDITIONS = { missing: 'shown_at IS NULL', shown: 'shown_at IS NOT NULL', any: 'TRUE' }
+const FROM_DELIVERIES = `FROM alert_deliveries WHERE alert_id = :alertId
+  AND (:locations IS NULL OR location IN (SELECT value FROM json_each(:locations)))`
+
+export interface DeliveryScope {
+  alertId: string
+  /** A JSON array, or null for every location. */
+  locations: string | null
+}
 
 export interface DeliveryReport {
   alertId: string
@@ -85,26 +93,26 @@ export function getDeliveryTotals(database: Database, alertId: string): Delivery
 /** Lists the missing displays first, and then the slowest. Without `bounds` it lists them all. */
 export function listDeliveries(
   database: Database,
-  alertId: string,
+  scope: DeliveryScope,
   state?: DeliveryQuery['state'],
   bounds = { limit: -1, offset: 0 },
 ): DeliveryRow[] {
   return getStatement<DeliveryRow>(
     database,
     `SELECT display_id AS displayId, display_name AS displayName, location, shown_at AS shownAt
-     FROM alert_deliveries WHERE alert_id = :alertId AND ${STATE_CONDITIONS[state ?? 'any']}
+     ${FROM_DELIVERIES} AND ${STATE_CONDITIONS[state ?? 'any']}
      ORDER BY shown_at DESC NULLS FIRST, location, display_name LIMIT :limit OFFSET :offset`,
-  ).all({ alertId, ...bounds })
+  ).all({ ...scope, ...bounds })
 }
 
-export function getShownTimeStatistics(
+export function getDeliveryStatistics(
   database: Database,
-  alertId: string,
-): { medianShownAt: number | null; lastShownAt: number | null } {
+  scope: DeliveryScope,
+): DeliveryTotals & { medianShownAt: number | null; lastShownAt: number | null } {
   return getRequiredRow(
     database,
-    `SELECT median(shown_at) AS medianShownAt, MAX(shown_at) AS lastShownAt
-     FROM alert_deliveries WHERE alert_id = ?`,
-    alertId,
+    `SELECT COUNT(*) AS recipientCount, COUNT(shown_at) AS shownCount,
+       median(shown_at) AS medianShownAt, MAX(shown_at) AS lastShownAt ${FROM_DELIVERIES}`,
+    scope,
   )
 }

@@ -4,19 +4,14 @@ import type { ServerContext } from '../platform/context.js'
 import { formatCsv, startCsvResponse, type CsvRow } from '../platform/csv.js'
 import { defineRoute, type Route } from '../platform/route.js'
 import { getPageBounds } from '../platform/schemas.js'
-import { getVisibleAlert } from './alertRepository.js'
+import { getAlertScope, getVisibleAlert } from './alertRepository.js'
 import {
   ALERT_ROLES,
   alertParamsSchema,
   deliveryPageSchema,
   deliveryQuerySchema,
 } from './alertSchemas.js'
-import {
-  getDeliveryTotals,
-  getShownTimeStatistics,
-  listDeliveries,
-  type DeliveryRow,
-} from './deliveryRepository.js'
+import { getDeliveryStatistics, listDeliveries, type DeliveryRow } from './deliveryRepository.js'
 import type { StoredAlert } from './storedAlert.js'
 
 const EXPORT_CHUNK_ROW_COUNT = 500
@@ -46,22 +41,23 @@ export function createDeliveryRoutes({ database, displayGateway }: ServerContext
       errors: { 404: 'There is no such alert.' },
       handle({ user, params, query }) {
         const alert = getVisibleAlert(database, user, params.alertId)
-        const { recipientCount, shownCount } = getDeliveryTotals(database, alert.id)
+        const scope = { alertId: alert.id, ...getAlertScope(user) }
+        const { recipientCount, shownCount, medianShownAt, lastShownAt } = getDeliveryStatistics(
+          database,
+          scope,
+        )
         const counts = {
           any: recipientCount,
           shown: shownCount,
           missing: recipientCount - shownCount,
         }
-        const { medianShownAt, lastShownAt } = getShownTimeStatistics(database, alert.id)
         return {
-          items: listDeliveries(database, alert.id, query.state, getPageBounds(query)).map(
-            (row) => ({
-              ...row,
-              shownAt: toIsoTime(row.shownAt),
-              latencyMs: getLatencyMs(alert, row.shownAt),
-              isConnected: displayGateway.isConnected(row.displayId),
-            }),
-          ),
+          items: listDeliveries(database, scope, query.state, getPageBounds(query)).map((row) => ({
+            ...row,
+            shownAt: toIsoTime(row.shownAt),
+            latencyMs: getLatencyMs(alert, row.shownAt),
+            isConnected: displayGateway.isConnected(row.displayId),
+          })),
           totalCount: counts[query.state ?? 'any'],
           medianLatencyMs: getLatencyMs(alert, medianShownAt),
           maxLatencyMs: getLatencyMs(alert, lastShownAt),
@@ -79,7 +75,7 @@ export function createDeliveryRoutes({ database, displayGateway }: ServerContext
       errors: { 404: 'There is no such alert.' },
       async handle({ user, params, response }) {
         const alert = getVisibleAlert(database, user, params.alertId)
-        const rows = listDeliveries(database, alert.id)
+        const rows = listDeliveries(database, { alertId: alert.id, ...getAlertScope(user) })
         startCsvResponse(response, `alert-delivery-${toIsoTime(alert.startsAt).slice(0, 10)}.csv`)
         response.write(formatCsv([CSV_HEADER]))
         // In chunks, so that a large export cannot delay an alert.

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { setMessageWithheld } from '../alert-providers/ledgerRepository.js'
 import { MINUTE_MS } from '../platform/clock.js'
 import type { ServerContext } from '../platform/context.js'
 import type { Database } from '../platform/database.js'
@@ -11,7 +12,12 @@ import {
 import type { OrganizationUser } from '../platform/principals.js'
 import { hashToken } from '../platform/tokens.js'
 import { publishAlertChanges } from './alertPublisher.js'
-import { endAlert, findAlertByProviderRef, insertAlert } from './alertRepository.js'
+import {
+  endAlert,
+  findAlertByProviderRef,
+  findLatestMessageAlert,
+  insertAlert,
+} from './alertRepository.js'
 import type { AlertTarget, ManualAlert } from './alertSchemas.js'
 import { isTargetAllowed, listRecipients, type Recipient } from './alertTargets.js'
 import { getSilentKeywords, hasSilentKeyword } from './silentKeywords.js'
@@ -102,9 +108,11 @@ export function sendManualAlert(
 export function endAlertAsUser(
   context: ServerContext,
   user: OrganizationUser,
-  alert: StoredAlert,
+  requestedAlert: StoredAlert,
 ): StoredAlert {
   const { database, clock, auditLog } = context
+  // While the user confirms, the alert can leave its feed, and can return under another ID.
+  const alert = findLatestMessageAlert(database, requestedAlert.messageId) ?? requestedAlert
   if (!isTargetAllowed(database, user, alert.target)) {
     throw createForbiddenError(
       'This alert also covers other locations. Ask an administrator to end it.',
@@ -114,7 +122,7 @@ export function endAlertAsUser(
     const message = 'The provider has just updated this alert. Read the update, and end that one.'
     throw new ApiError(409, 'alert_replaced', message)
   }
-  if (!isOpen(alert, clock.now())) return alert
+  if (!isOpen(alert, clock.now()) && alert.endReason !== 'left_feed') return alert
 
   const endedAlert = database.transaction(() => {
     auditLog.record({
@@ -124,7 +132,8 @@ export function endAlertAsUser(
       targetId: alert.id,
       summary: `Ended ${describeAlert(alert)}`,
     })
-    return endAlert(database, alert, 'ended_by_user', clock.now())
+    if (alert.messageId !== null) setMessageWithheld(database, alert.messageId, false)
+    return endAlert(database, alert, 'ended_by_user', alert.endedAt ?? clock.now())
   })()
   publishAlertChanges(context, { added: [], ended: [endedAlert] })
   return endedAlert

@@ -60,6 +60,15 @@ it('shows the most severe active info, with the areas of all active ones', () =>
   })
 })
 
+it('lasts until the last of the equally severe infos expires', () => {
+  const infos = [
+    { expires: NOW + HOUR_MS },
+    { expires: NOW + 2 * HOUR_MS },
+    { expires: NOW + 3 * HOUR_MS, severity: 'Minor' },
+  ]
+  expect(interpret({ infos })).toMatchObject({ content: { expiresAt: NOW + 2 * HOUR_MS } })
+})
+
 it('uses the event when there is no headline', () => {
   expect(interpret({ info: { headline: null } })).toMatchObject({ content: { headline: 'Storm' } })
 })

@@ -52,7 +52,7 @@ export function interpretCapMessage(
       areas: mergeAreas(selectedInfos),
       // The earliest start, so that a later, more severe info cannot delay one that applies now.
       startsAt: Math.min(...selectedInfos.map((info) => getStartTime(info, message.sentAt, now))),
-      expiresAt: primaryInfo.expiresAt,
+      expiresAt: getExpiryTime(primaryInfo, selectedInfos),
     },
   }
 }
@@ -73,6 +73,13 @@ function getStartTime({ effectiveAt, expiresAt }: CapInfo, sentAt: number, now: 
   const isScheduled =
     effectiveAt !== null && effectiveAt > sentAt && effectiveAt < (expiresAt ?? Infinity)
   return isScheduled ? Math.max(effectiveAt, now) : now
+}
+
+/** The areas are merged, so the alert lasts while any equally severe info does. */
+function getExpiryTime({ severity, expiresAt }: CapInfo, infos: CapInfo[]): number | null {
+  if (expiresAt === null) return null
+  const peers = infos.filter((info) => info.severity === severity)
+  return Math.max(...peers.map((info) => info.expiresAt ?? expiresAt))
 }
 
 function composeTexts(info: CapInfo): Pick<CapInfo, 'headline' | 'instruction' | 'description'> {
