@@ -7,7 +7,7 @@ const MAX_MEMORY_BYTES = 64 * 1024 * 1024
 /** 32 MiB for each hash. The parameters are stored with the hash, so that they can be raised. */
 const CURRENT_PARAMETERS = { cost: 2 ** 15, blockSize: 8, parallelization: 3 }
 /** scrypt shares libuv's thread pool with file access, so its queue must stay short. */
-const MAX_PENDING_HASH_COUNT = 32
+export const MAX_PENDING_HASH_COUNT = 32
 
 type ScryptParameters = typeof CURRENT_PARAMETERS
 
@@ -37,12 +37,17 @@ export async function verifyPassword(
   return timingSafeEqual(await deriveKey(password, salt, parameters), Buffer.from(key, 'base64'))
 }
 
-function deriveKey(password: string, salt: string, parameters: ScryptParameters): Promise<Buffer> {
+/** Throws a 429 while the queue of hashes is full. */
+export function assertHashCapacity(): void {
   if (pendingHashCount >= MAX_PENDING_HASH_COUNT) {
     throw new ApiError(429, 'rate_limited', 'The server is busy. Try again in a moment.', {
       retryAfterSeconds: 5,
     })
   }
+}
+
+function deriveKey(password: string, salt: string, parameters: ScryptParameters): Promise<Buffer> {
+  assertHashCapacity()
   pendingHashCount += 1
   return new Promise<Buffer>((resolve, reject) => {
     const options = { ...parameters, maxmem: MAX_MEMORY_BYTES }

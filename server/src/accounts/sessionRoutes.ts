@@ -1,10 +1,11 @@
-import { getClientAddress } from '../platform/clientAddress.js'
+import type { Request } from 'express'
+import { getClientNetworkKey } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { ApiError, createFieldError } from '../platform/errors.js'
 import { createRateLimit } from '../platform/rateLimit.js'
 import { defineRoute, type Route } from '../platform/route.js'
 import { passwordChangeSchema, sessionSchema, signInSchema } from './accountSchemas.js'
-import { hashPassword, verifyPassword } from './passwords.js'
+import { assertHashCapacity, hashPassword, verifyPassword } from './passwords.js'
 import {
   authenticateUser,
   describeSession,
@@ -28,11 +29,13 @@ export function createSessionRoutes(context: ServerContext): Route[] {
   const accountLimit = createRateLimit({ ...THROTTLE, limit: MAX_FAILURES_PER_ACCOUNT })
 
   async function findUserByPassword(
-    address: string,
+    request: Request,
     email: string,
     password: string,
   ): Promise<UserRecord | undefined> {
-    const addressKey = `${address} ${email}`
+    // First, so that a refusal counts as no failure and the hash rate bounds the number of keys.
+    assertHashCapacity()
+    const addressKey = `${getClientNetworkKey(request)} ${email}`
     await addressLimit.consume(addressKey)
     await accountLimit.consume(email)
     const passwordHash = findUserByEmail(database, email)?.passwordHash ?? null
@@ -54,7 +57,7 @@ export function createSessionRoutes(context: ServerContext): Route[] {
       response: sessionSchema,
       errors: { 401: 'sign_in_failed', 429: 'rate_limited' },
       async handle({ body, request, response }) {
-        const user = await findUserByPassword(getClientAddress(request), body.email, body.password)
+        const user = await findUserByPassword(request, body.email, body.password)
         if (!user) throw new ApiError(401, 'sign_in_failed', 'The email or password is wrong.')
         startSession(context, response, user.id)
         return describeSession(context, user.id)
@@ -86,8 +89,7 @@ export function createSessionRoutes(context: ServerContext): Route[] {
       access: 'user',
       body: passwordChangeSchema,
       async handle({ user, body, request, response }) {
-        const address = getClientAddress(request)
-        if (!(await findUserByPassword(address, user.email, body.currentPassword))) {
+        if (!(await findUserByPassword(request, user.email, body.currentPassword))) {
           throw createFieldError('currentPassword', 'This is not your current password.')
         }
         const passwordHash = await hashPassword(body.newPassword)

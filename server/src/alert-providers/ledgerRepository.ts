@@ -99,13 +99,13 @@ export function loadRelatedEntries(
   return entries
 }
 
-/** Deletes one batch. The message of an alert that is still stored stays, so that it can be cancelled. */
-export function deleteMessagesReceivedBefore(database: Database, time: number): void {
-  getStatement(
+/** Deletes one batch and returns its size. A stored alert's message stays, so it can be cancelled. */
+export function deleteMessagesReceivedBefore(database: Database, time: number): number {
+  return getStatement(
     database,
     `DELETE FROM cap_messages WHERE id IN (
        SELECT id FROM cap_messages WHERE last_received_at < ?
          AND NOT EXISTS (SELECT 1 FROM alerts WHERE message_id = cap_messages.id)
        LIMIT ${DELETE_BATCH_SIZE})`,
-  ).run(time)
+  ).run(time).changes
 }

@@ -1,13 +1,11 @@
 import { createFeedPoller } from '../alert-providers/feedPoller.js'
-import { deleteMessagesReceivedBefore } from '../alert-providers/ledgerRepository.js'
 import { createProviderRoutes } from '../alert-providers/providerRoutes.js'
 import { createWebhookRoutes } from '../alert-providers/webhookRoutes.js'
 import { createCapParser } from '../cap/capParser.js'
-import { DAY_MS, MINUTE_MS } from '../platform/clock.js'
 import type { ServerContext, ServerModule } from '../platform/context.js'
 import type { AuthenticatedDisplay } from '../platform/principals.js'
 import { publishTimedChanges } from './alertPublisher.js'
-import { deleteOneAlertCreatedBefore, listOpenAlerts } from './alertRepository.js'
+import { listOpenAlerts } from './alertRepository.js'
 import { createAlertRoutes } from './alertRoutes.js'
 import { createAlertSettingsRoutes } from './alertSettingsRoutes.js'
 import { isRecipient } from './alertTargets.js'
@@ -22,8 +20,6 @@ import { createSavedMessageRoutes } from './savedMessageRoutes.js'
 import { getAlertStatus, toDisplayAlert } from './storedAlert.js'
 
 const TICK_INTERVAL_MS = 500
-const PRUNE_INTERVAL_MS = MINUTE_MS
-const RETENTION_MS = 400 * DAY_MS
 
 export interface AlertModule extends ServerModule {
   listActiveAlerts(display: AuthenticatedDisplay): DisplayAlert[]
@@ -68,11 +64,6 @@ export function createAlertModule(context: ServerContext): AlertModule {
         publishedUntil = now
       })
       startTask('poll', TICK_INTERVAL_MS, () => feedPoller.pollDueFeeds())
-      startTask('prune', PRUNE_INTERVAL_MS, () => {
-        const now = clock.now()
-        deleteOneAlertCreatedBefore(database, now - RETENTION_MS, now)
-        deleteMessagesReceivedBefore(database, now - RETENTION_MS)
-      })
     },
     async stop() {
       timers.forEach(clearInterval)

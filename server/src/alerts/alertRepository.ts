@@ -169,11 +169,11 @@ export function listStartedAlertsWithoutRecipients(
   return selectAlerts(database, condition, { now, limit })
 }
 
-/** Deletes one alert a call, because its deliveries can be 10,000 rows. */
-export function deleteOneAlertCreatedBefore(database: Database, time: number, now: number): void {
+/** Deletes at most one alert, because its deliveries can be 10,000 rows. Returns the count. */
+export function deleteOneAlertCreatedBefore(database: Database, time: number, now: number): number {
   const sql = `DELETE FROM alerts WHERE rowid = (SELECT MIN(rowid) FROM alerts WHERE NOT (${IS_OPEN}))
     AND created_at < :time`
-  getStatement(database, sql).run({ time, now })
+  return getStatement(database, sql).run({ time, now }).changes
 }
 
 /** `locations` is a JSON array for an alert sender, and null for an administrator. */

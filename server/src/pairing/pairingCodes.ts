@@ -31,6 +31,12 @@ export function issuePairingCode(
   const pollToken = generateToken()
   const { deviceCredential, revocationToken } = deriveDeviceTokens(pollToken)
   const expiresAt = now + PAIRING_CODE_LIFETIME_MS
+  // Otherwise every request of a device would scan the rows of all its earlier ones.
+  getStatement(
+    database,
+    `DELETE FROM pairing_codes
+     WHERE device_id = ? AND expires_at <= ? AND claimed_by_organization_id IS NULL`,
+  ).run(device.deviceId, now)
   getStatement(
     database,
     'UPDATE pairing_codes SET expires_at = :now WHERE device_id = :deviceId AND expires_at > :now',

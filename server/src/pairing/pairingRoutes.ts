@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { getDisplay } from '../displays/displayRecords.js'
 import { displayParamsSchema, displaySchema } from '../displays/displaySchemas.js'
-import { getClientAddress } from '../platform/clientAddress.js'
+import { getClientNetworkKey } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { createRateLimit } from '../platform/rateLimit.js'
 import { defineRoute, type Route } from '../platform/route.js'
@@ -55,7 +55,7 @@ export function createPairingRoutes(context: ServerContext): Route[] {
       body: pairingCodeRequestSchema,
       response: pairingCodeSchema,
       async handle({ body, request }) {
-        await codeLimit.consume(getClientAddress(request))
+        await codeLimit.consume(getClientNetworkKey(request))
         return writeBatcher.enqueue(() => issuePairingCode(database, clock.now(), body))
       },
     }),
@@ -69,7 +69,7 @@ export function createPairingRoutes(context: ServerContext): Route[] {
       response: pairingStatusSchema,
       errors: { 401: 'poll_token_invalid' },
       async handle({ params, request }) {
-        await pollLimit.consume(getClientAddress(request))
+        await pollLimit.consume(getClientNetworkKey(request))
         return getPairingStatus(database, clock.now(), params.code, getBearerToken(request))
       },
     }),

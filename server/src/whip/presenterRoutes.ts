@@ -1,5 +1,5 @@
 import type { ConnectableDisplay } from '../displays/connectionName.js'
-import { getClientAddress } from '../platform/clientAddress.js'
+import { getClientNetworkKey } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { createRateLimit } from '../platform/rateLimit.js'
 import { defineRoute, type Route } from '../platform/route.js'
@@ -9,7 +9,6 @@ import {
   presenterSettingsSchema,
   type DisplayAvailability,
 } from './schemas.js'
-import { getNetworkKey } from './senderLocation.js'
 import { getDisplayByConnectionName } from './whipRelay.js'
 
 /** A whole class may look up the same display from one address. */
@@ -30,7 +29,7 @@ export function createPresenterRoutes(context: ServerContext): Route[] {
       errors: { 404: 'display_not_found', 429: 'rate_limited' },
       async handle({ params, request }) {
         const display = getDisplayByConnectionName(context, params.connectionName)
-        await lookupLimit.consume(`${display.id} ${getNetworkKey(getClientAddress(request))}`)
+        await lookupLimit.consume(`${display.id} ${getClientNetworkKey(request)}`)
         return {
           connectionName: display.connectionName,
           availability: displayGateway.isConnected(display.id)

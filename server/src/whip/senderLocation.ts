@@ -1,12 +1,5 @@
 import ipaddr from 'ipaddr.js'
-
-const IPV6_NETWORK_PART_COUNT = 4
-
-/** Returns an IPv4 address, or the /64 of an IPv6 one, within which a host picks any address. */
-export function getNetworkKey(address: string): string {
-  if (!ipaddr.IPv6.isValid(address)) return address
-  return ipaddr.IPv6.parse(address).parts.slice(0, IPV6_NETWORK_PART_COUNT).join(':')
-}
+import { getNetworkKey } from '../platform/clientAddress.js'
 
 /** A sender is off-site unless its address is private or is the display's own public address. */
 export function isOffSite(senderAddress: string, displayAddress: string | undefined): boolean {

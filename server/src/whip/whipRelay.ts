@@ -1,11 +1,11 @@
 import type { Request, Response } from 'express'
 import { findDisplayByConnectionName, type ConnectableDisplay } from '../displays/connectionName.js'
-import { getClientAddress } from '../platform/clientAddress.js'
+import { getClientAddress, getNetworkKey } from '../platform/clientAddress.js'
 import type { ServerContext } from '../platform/context.js'
 import { ApiError } from '../platform/errors.js'
 import { createRateLimit } from '../platform/rateLimit.js'
 import { whipResponseSchema, type WhipRequest } from './schemas.js'
-import { getNetworkKey, isOffSite } from './senderLocation.js'
+import { isOffSite } from './senderLocation.js'
 import { createIceServers } from './turnCredentials.js'
 
 export const OFFERS_PER_MINUTE = 30
