@@ -1,7 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { toIsoTime } from '../platform/clock.js'
 import type { ServerContext } from '../platform/context.js'
-import { formatCsv, startCsvResponse, type CsvRow } from '../platform/csv.js'
+import { sendCsv, type CsvRow } from '../platform/csv.js'
 import { defineRoute, type Route } from '../platform/route.js'
 import { getPageBounds } from '../platform/schemas.js'
 import { getAlertScope, getVisibleAlert } from './alertRepository.js'
@@ -14,7 +13,6 @@ import {
 import { getDeliveryStatistics, listDeliveries, type DeliveryRow } from './deliveryRepository.js'
 import type { StoredAlert } from './storedAlert.js'
 
-const EXPORT_CHUNK_ROW_COUNT = 500
 const CSV_HEADER = [
   'Alert',
   'Drill',
@@ -73,18 +71,14 @@ export function createDeliveryRoutes({ database, displayGateway }: ServerContext
       params: alertParamsSchema,
       rawResponse: { contentTypes: ['text/csv'] },
       errors: { 404: 'There is no such alert.' },
-      async handle({ user, params, response }) {
+      handle({ user, params, response }) {
         const alert = getVisibleAlert(database, user, params.alertId)
-        const rows = listDeliveries(database, { alertId: alert.id, ...getAlertScope(user) })
-        startCsvResponse(response, `alert-delivery-${toIsoTime(alert.startsAt).slice(0, 10)}.csv`)
-        response.write(formatCsv([CSV_HEADER]))
-        // In chunks, so that a large export cannot delay an alert.
-        while (rows.length > 0) {
-          const chunk = rows.splice(0, EXPORT_CHUNK_ROW_COUNT)
-          response.write(formatCsv(chunk.map((row) => toCsvRow(alert, row))))
-          await yieldToEventLoop()
-        }
-        response.end()
+        return sendCsv(response, {
+          fileName: `alert-delivery-${toIsoTime(alert.startsAt).slice(0, 10)}.csv`,
+          header: CSV_HEADER,
+          items: listDeliveries(database, { alertId: alert.id, ...getAlertScope(user) }),
+          createRows: (deliveries) => deliveries.map((delivery) => toCsvRow(alert, delivery)),
+        })
       },
     }),
   ]

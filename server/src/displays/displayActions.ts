@@ -1,6 +1,7 @@
 import type { AuditEvent } from '../platform/auditLog.js'
 import type { DisplayEventName, ServerContext } from '../platform/context.js'
 import { createForbiddenError } from '../platform/errors.js'
+import { formatNames } from '../platform/formatNames.js'
 import type { OrganizationUser } from '../platform/principals.js'
 import type { DisplayAction, DisplayActionResult } from './displayActionSchemas.js'
 import { listDisplaysById } from './displayRecords.js'
@@ -12,8 +13,6 @@ import {
 } from './displayRepository.js'
 import { getFleetScope } from './fleetScope.js'
 import { getPlaylistName } from './updateDisplay.js'
-
-const MAX_NAMED_DISPLAY_COUNT = 3
 
 interface ActionPlan {
   auditAction: AuditEvent['action']
@@ -56,7 +55,7 @@ export function runDisplayAction(
       actor: user,
       action: plan.auditAction,
       targetId: targetIds.length === 1 ? targetIds[0] : undefined,
-      summary: `${plan.summaryPrefix} ${describeTargets(targets)}`,
+      summary: `${plan.summaryPrefix} ${formatNames(targets)}`,
     })
   })()
   plan.notify(targetIds)
@@ -112,12 +111,4 @@ function planAction(
     case 'delete':
       return planRemoval('Deleted', deleteDisplays)
   }
-}
-
-function describeTargets(targets: DisplayActionResult[]): string {
-  const names = targets.slice(0, MAX_NAMED_DISPLAY_COUNT).map(({ name }) => `“${name}”`)
-  const unnamedCount = targets.length - names.length
-  return new Intl.ListFormat('en-GB').format(
-    unnamedCount > 0 ? [...names, `${unnamedCount} more`] : names,
-  )
 }

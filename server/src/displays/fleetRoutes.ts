@@ -1,7 +1,6 @@
-import { setImmediate } from 'node:timers/promises'
 import { z } from 'zod'
 import type { ServerContext } from '../platform/context.js'
-import { formatCsv, startCsvResponse, type CsvRow } from '../platform/csv.js'
+import { sendCsv, type CsvRow } from '../platform/csv.js'
 import { ORGANIZATION_ROLES } from '../platform/principals.js'
 import { defineRoute, type Route } from '../platform/route.js'
 import { getPageBounds, pageQuerySchema } from '../platform/schemas.js'
@@ -14,9 +13,6 @@ import {
 } from './displaySchemas.js'
 import { countDisplays, findDisplayIds, getFleetSummary, listLocations } from './fleetQueries.js'
 import { getFleetScope } from './fleetScope.js'
-
-/** The export yields to the event loop after each chunk, so that it delays no heartbeat. */
-const EXPORT_CHUNK_ROW_COUNT = 200
 
 const CSV_COLUMNS: Record<string, (display: DisplayRecord) => CsvRow[number]> = {
   Name: (display) => display.name,
@@ -73,17 +69,14 @@ export function createFleetRoutes(context: ServerContext): Route[] {
       access: ['administrator'],
       query: displayFilterSchema,
       rawResponse: { contentTypes: ['text/csv'] },
-      async handle({ user, query, response }) {
+      handle({ user, query, response }) {
         const scope = getFleetScope(context, user)
-        const ids = findDisplayIds(database, scope, query)
-        startCsvResponse(response, 'displays.csv')
-        response.write(formatCsv([Object.keys(CSV_COLUMNS)]))
-        while (ids.length > 0 && !response.destroyed) {
-          const displays = listDisplaysById(database, scope, ids.splice(0, EXPORT_CHUNK_ROW_COUNT))
-          response.write(formatCsv(displays.map(toCsvRow)))
-          await setImmediate()
-        }
-        response.end()
+        return sendCsv(response, {
+          fileName: 'displays.csv',
+          header: Object.keys(CSV_COLUMNS),
+          items: findDisplayIds(database, scope, query),
+          createRows: (ids) => listDisplaysById(database, scope, ids).map(toCsvRow),
+        })
       },
     }),
     defineRoute({

@@ -6,9 +6,9 @@ import { findUserByEmail } from '../accounts/userRepository.js'
 import type { AuditEvent } from '../platform/auditLog.js'
 import type { ServerContext } from '../platform/context.js'
 import { ApiError, createForbiddenError } from '../platform/errors.js'
+import { formatNames } from '../platform/formatNames.js'
 import type { OrganizationUser } from '../platform/principals.js'
 import { isDiskFullError } from './diskSpace.js'
-import { listNames } from './listNames.js'
 import * as repository from './mediaRepository.js'
 import type { MediaAsset, MediaLibraryEntry } from './mediaSchemas.js'
 import { createMediaStorage, type Staging } from './mediaStorage.js'
@@ -38,7 +38,7 @@ function assertDeletable({ fileName, usage }: MediaLibraryEntry, force: boolean)
     throw new ApiError(409, 'media_in_use', message, { usage })
   }
   if (usage.playlists.length > 0 && !force) {
-    const playlistNames = listNames(usage.playlists.map(({ name }) => name))
+    const playlistNames = formatNames(usage.playlists)
     throw new ApiError(409, 'media_in_use', `“${fileName}” is used in ${playlistNames}.`, { usage })
   }
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { listNames } from '../media/listNames.js'
 import { findMediaAssets, getMediaUsage } from '../media/mediaRepository.js'
 import type { ServerContext } from '../platform/context.js'
 import type { Database } from '../platform/database.js'
 import { ApiError } from '../platform/errors.js'
+import { formatNames } from '../platform/formatNames.js'
 import type { OrganizationUser } from '../platform/principals.js'
 import { listAssignedDisplays } from './assignmentRepository.js'
 import { assertItemMedia, getTotalDurationSec, listMediaIds, omitMedia } from './itemMedia.js'
@@ -117,7 +117,7 @@ export function deletePlaylist(
   const { name } = getPlaylistHeader(database, organizationId, playlistId)
   const displays = listAssignedDisplays(database, playlistId)
   if (displays.length > 0 && !force) {
-    const message = `“${name}” is playing on ${listNames(displays.map((display) => display.name))}.`
+    const message = `“${name}” is playing on ${formatNames(displays)}.`
     throw new ApiError(409, 'playlist_in_use', message, { displays })
   }
   database.transaction(() => {
