@@ -3,6 +3,8 @@ import { DAY_MS } from '../platform/clock.js'
 import { getStatement, type Database } from '../platform/database.js'
 
 const DELETE_BATCH_SIZE = 500
+// Several times the size of an ingestion batch, whose messages must all stay linked.
+export const MAX_LINKED_MESSAGE_COUNT = 200
 
 export interface KnownMessage {
   id: number
@@ -46,6 +48,7 @@ export function insertMessage(
   now: number,
 ): number {
   const { providerId, providerRef, entry } = message
+  const identifiers = entry ? listIdentifiers(entry) : []
   const { lastInsertRowid } = getStatement(
     database,
     'INSERT INTO cap_messages (provider_id, provider_ref, entry, last_received_at) VALUES (?, ?, ?, ?)',
@@ -54,8 +57,33 @@ export function insertMessage(
     database,
     `INSERT INTO cap_message_identifiers (message_id, provider_id, identifier)
      SELECT DISTINCT ?, ?, value FROM json_each(?)`,
-  ).run(BigInt(lastInsertRowid), providerId, JSON.stringify(entry ? listIdentifiers(entry) : []))
+  ).run(BigInt(lastInsertRowid), providerId, JSON.stringify(identifiers))
+  for (const identifier of identifiers) unlinkOldMessages(database, providerId, identifier, now)
   return Number(lastInsertRowid)
+}
+
+/**
+ * Some feeds give one identifier a new sent time in every poll. Its latest messages supersede the
+ * others, so only they and the alerts in force stay linked, which bounds `loadRelatedEntries`.
+ */
+function unlinkOldMessages(
+  database: Database,
+  providerId: string,
+  identifier: string,
+  now: number,
+): void {
+  getStatement(
+    database,
+    `DELETE FROM cap_message_identifiers AS links
+     WHERE provider_id = :providerId AND identifier = :identifier
+       AND message_id <= (
+         SELECT message_id FROM cap_message_identifiers
+         WHERE provider_id = :providerId AND identifier = :identifier
+         ORDER BY message_id DESC LIMIT 1 OFFSET ${MAX_LINKED_MESSAGE_COUNT})
+       AND NOT EXISTS (
+         SELECT 1 FROM alerts
+         WHERE message_id = links.message_id AND ended_at IS NULL AND expires_at > :now)`,
+  ).run({ providerId, identifier, now })
 }
 
 export function setMessageWithheld(

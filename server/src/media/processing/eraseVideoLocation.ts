@@ -70,6 +70,6 @@ async function eraseLocationBox(file: FileHandle, box: Box): Promise<void> {
   if (sizeBytes > MAX_METADATA_SIZE_BYTES) return
   const { buffer } = await file.read(Buffer.alloc(sizeBytes), { position: box.contentOffset })
   if (!LOCATION_TAG.test(buffer.toString('latin1'))) return
-  await file.write(buffer.fill(0), { position: box.contentOffset })
+  await file.write(buffer.fill(0), 0, sizeBytes, box.contentOffset)
   await file.write('free', box.offset + TYPE_OFFSET_BYTES)
 }
