@@ -2,12 +2,12 @@ const WIDTH = 1920
 const HEIGHT = 1080
 const GOLDEN_RATIO = 1.618_034
 
-function repeat(count: number, draw: (index: number) => string): string {
+function repeatShape(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('')
 }
 
 /** A repeatable, evenly scattered value in [0, 1). */
-function scatter(index: number, seed: number): number {
+function getPseudorandomValue(index: number, seed: number): number {
   return (index * index * 0.137 * seed + index * GOLDEN_RATIO + seed / 7) % 1
 }
 
@@ -24,7 +24,7 @@ function drawCircle(x: number, y: number, radius: number, color: string, opacity
 }
 
 function drawRidge(baseY: number, amplitude: number, phase: number, color: string): string {
-  const outline = repeat(97, (index) => {
+  const outline = repeatShape(97, (index) => {
     const wave = Math.sin(index / 13 + phase) + 0.45 * Math.sin(index / 5.3 + phase * 2)
     return `L${index * 20},${baseY + amplitude * wave}`
   })
@@ -32,7 +32,7 @@ function drawRidge(baseY: number, amplitude: number, phase: number, color: strin
 }
 
 function drawPine(x: number, baseY: number, height: number, color: string): string {
-  return repeat(3, (tier) => {
+  return repeatShape(3, (tier) => {
     const halfWidth = height * (0.27 - tier * 0.06)
     const y = baseY - height * tier * 0.25
     return `<path d="M${x - halfWidth},${y}h${halfWidth * 2}L${x},${y - height * 0.5}Z" fill="${color}"/>`
@@ -48,10 +48,12 @@ function drawTrail(): string {
     drawRidge(560, 70, 0.6, '#dfa07c'),
     drawRidge(670, 60, 2.9, '#9c9a78'),
     drawRidge(790, 50, 5.1, '#5d8168'),
-    repeat(14, (i) => drawPine(60 + i * 140, 960, 150 + scatter(i, 3) * 130, '#3c634f')),
+    repeatShape(14, (i) =>
+      drawPine(60 + i * 140, 960, 150 + getPseudorandomValue(i, 3) * 130, '#3c634f'),
+    ),
     drawRidge(920, 26, 1.4, '#2f5244'),
-    repeat(4, (i) => drawPine(110 + i * 130, 1090, 520 - i * 80, '#1c372c')),
-    repeat(3, (i) => drawPine(1830 - i * 140, 1090, 480 - i * 90, '#1c372c')),
+    repeatShape(4, (i) => drawPine(110 + i * 130, 1090, 520 - i * 80, '#1c372c')),
+    repeatShape(3, (i) => drawPine(1830 - i * 140, 1090, 480 - i * 90, '#1c372c')),
   )
 }
 
@@ -59,8 +61,14 @@ function drawNightSky(): string {
   return createSvg(
     '#101b3a',
     '#3f5b8f',
-    repeat(150, (i) =>
-      drawCircle(scatter(i, 2) * WIDTH, scatter(i, 5) * 800, 1.5 + (i % 4), '#fff4dc', 0.8),
+    repeatShape(150, (i) =>
+      drawCircle(
+        getPseudorandomValue(i, 2) * WIDTH,
+        getPseudorandomValue(i, 5) * 800,
+        1.5 + (i % 4),
+        '#fff4dc',
+        0.8,
+      ),
     ),
     drawCircle(1330, 330, 230, '#fff4dc', 0.1),
     drawCircle(1330, 330, 140, '#f9e7c4'),
@@ -77,8 +85,8 @@ function drawNightSky(): string {
 function drawBookshelf(): string {
   const colors = ['#2f5244', '#d9784f', '#e7b75f', '#7d9c86', '#34507c', '#b5483a', '#e7cfa6']
   const drawShelf = (shelfY: number, seed: number) =>
-    repeat(19, (index) => {
-      const height = 240 + scatter(index, seed) * 140
+    repeatShape(19, (index) => {
+      const height = 240 + getPseudorandomValue(index, seed) * 140
       const x = 105 + index * 90
       const top = shelfY - height
       return `<rect x="${x}" y="${top}" width="82" height="${height}" rx="8" fill="${colors[(index * seed + seed) % colors.length]}"/>
@@ -95,7 +103,10 @@ function drawCourt(): string {
   return createSvg(
     '#e5ad69',
     '#d58e4c',
-    repeat(12, (i) => `<rect y="${i * 90}" width="100%" height="45" fill="#fff" opacity="0.07"/>`),
+    repeatShape(
+      12,
+      (i) => `<rect y="${i * 90}" width="100%" height="45" fill="#fff" opacity="0.07"/>`,
+    ),
     `<g fill="none" stroke="#fff9f1" stroke-width="10">
       <path d="M120,100h1680v880h-1680ZM960,100v880"/>
       ${drawEnd('scale(1)')}${drawEnd('rotate(180 960 540)')}</g>`,
@@ -110,15 +121,15 @@ function drawCitrus(): string {
   const colors = ['#f09a3e', '#f4cd55', '#e4674a', '#a9c25d']
   const drawSlice = (index: number) => {
     const [column, row] = [index % 6, Math.floor(index / 6)]
-    const radius = 130 + scatter(index, 4) * 50
+    const radius = 130 + getPseudorandomValue(index, 4) * 50
     const color = colors[(column + row * 2) % colors.length] ?? ''
     const spoke = `M0,${-radius * 0.86}V${radius * 0.86}`
     return `<g transform="translate(${column * 390 + (row % 2) * 195 - 40} ${row * 340 + 30}) rotate(${index * 23})">
       ${drawCircle(0, 0, radius, color)}${drawCircle(0, 0, radius * 0.9, '#fff4dc')}
       ${drawCircle(0, 0, radius * 0.82, color)}
-      ${repeat(5, (i) => `<path transform="rotate(${i * 36})" d="${spoke}" stroke="#fff4dc" stroke-width="9"/>`)}</g>`
+      ${repeatShape(5, (i) => `<path transform="rotate(${i * 36})" d="${spoke}" stroke="#fff4dc" stroke-width="9"/>`)}</g>`
   }
-  return createSvg('#2f5244', '#233f34', repeat(24, drawSlice))
+  return createSvg('#2f5244', '#233f34', repeatShape(24, drawSlice))
 }
 
 function drawPiano(): string {
@@ -126,13 +137,13 @@ function drawPiano(): string {
   return createSvg(
     '#7c2f36',
     '#3d1a2b',
-    repeat(5, (i) => drawCircle(1380, 300, 620 - i * 115, '#f4cd7c', 0.07 + i * 0.03)),
+    repeatShape(5, (i) => drawCircle(1380, 300, 620 - i * 115, '#f4cd7c', 0.07 + i * 0.03)),
     '<g transform="rotate(-12 960 900)">',
-    repeat(
+    repeatShape(
       18,
       (i) => `<rect x="${i * 130 - 200}" y="640" width="122" height="720" rx="12" fill="#fff4e0"/>`,
     ),
-    repeat(17, (i) =>
+    repeatShape(17, (i) =>
       hasSharp(i)
         ? `<rect x="${i * 130 - 112}" y="630" width="76" height="300" rx="10" fill="#25231f"/>`
         : '',
@@ -158,7 +169,7 @@ function drawCampus(): string {
     drawRidge(740, 40, 3.4, '#a9c4a0'),
     '<path d="M390,900V540h440V400h260v140h440V900Z" fill="#c56b4a"/>',
     '<path d="M350,545l70,-90h410v90ZM1570,545l-70,-90h-410v90ZM795,405l165,-160l165,160Z" fill="#2f5244"/>',
-    repeat(18, drawWindow),
+    repeatShape(18, drawWindow),
     drawCircle(960, 500, 62, '#fff9f1'),
     '<path d="M960,460v40l28,18" fill="none" stroke="#25231f" stroke-width="9" stroke-linecap="round"/>',
     '<path d="M895,900V750a65,65 0 0 1 130,0V900Z" fill="#2f5244"/>',

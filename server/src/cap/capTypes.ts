@@ -15,7 +15,7 @@ export interface CapInfo {
   description: string
   severity: AlertSeverity
   /** True for the responseType AllClear and for the urgency Past. */
-  isOver: boolean
+  isEventOver: boolean
   /** True when a `<parameter>` named `silent` has the value `true`. */
   isSilent: boolean
   effectiveAt: number | null

@@ -6,7 +6,7 @@ import { parseCapDocument } from './parseCapDocument.js'
 
 const NOW = CAP_SENT_AT + HOUR_MS
 
-function interpret(options: CapOptions, language = 'en'): CapInterpretation | undefined {
+function interpretMessage(options: CapOptions, language = 'en'): CapInterpretation | undefined {
   const result = parseCapDocument({ body: Buffer.from(createCapXml(options)) })
   const message = result.isValid ? result.document.messages[0] : undefined
   return message && interpretCapMessage(message, language, NOW)
@@ -19,7 +19,7 @@ it.each<CapOptions>([
   { msgType: 'Ack' },
   { msgType: 'Error' },
 ])('gives %j no effect', (options) => {
-  expect(interpret(options)?.kind).toBe('ignored')
+  expect(interpretMessage(options)?.kind).toBe('ignored')
 })
 
 it.each<CapOptions>([
@@ -29,7 +29,7 @@ it.each<CapOptions>([
   { info: { urgency: 'Past' } },
   { info: { expires: NOW } },
 ])('reads %j as a cancellation', (options) => {
-  expect(interpret(options)?.kind).toBe('cancellation')
+  expect(interpretMessage(options)?.kind).toBe('cancellation')
 })
 
 it.each([
@@ -42,7 +42,7 @@ it.each([
     { language: 'FR-fr', headline: 'Orage' },
     { language: null, headline: 'Storm' },
   ]
-  expect(interpret({ infos }, language)).toMatchObject({ content: { headline } })
+  expect(interpretMessage({ infos }, language)).toMatchObject({ content: { headline } })
 })
 
 it('shows the most severe active info, with the areas of all active ones', () => {
@@ -55,7 +55,7 @@ it('shows the most severe active info, with the areas of all active ones', () =>
       area: ['<areaDesc>South</areaDesc>', '<areaDesc>North</areaDesc>'],
     },
   ]
-  expect(interpret({ infos })).toMatchObject({
+  expect(interpretMessage({ infos })).toMatchObject({
     content: { severity: 'severe', headline: 'Hail', areas: ['North', 'South'] },
   })
 })
@@ -66,16 +66,18 @@ it('lasts until the last of the equally severe infos expires', () => {
     { expires: NOW + 2 * HOUR_MS },
     { expires: NOW + 3 * HOUR_MS, severity: 'Minor' },
   ]
-  expect(interpret({ infos })).toMatchObject({ content: { expiresAt: NOW + 2 * HOUR_MS } })
+  expect(interpretMessage({ infos })).toMatchObject({ content: { expiresAt: NOW + 2 * HOUR_MS } })
 })
 
 it('uses the event when there is no headline', () => {
-  expect(interpret({ info: { headline: null } })).toMatchObject({ content: { headline: 'Storm' } })
+  expect(interpretMessage({ info: { headline: null } })).toMatchObject({
+    content: { headline: 'Storm' },
+  })
 })
 
 it('cuts a long headline at a word and keeps the whole of it in the description', () => {
   const headline = 'Move inland '.repeat(20).trim()
-  expect(interpret({ info: { headline, description: 'Details.' } })).toMatchObject({
+  expect(interpretMessage({ info: { headline, description: 'Details.' } })).toMatchObject({
     content: {
       headline: `${'Move inland '.repeat(13).trim()}…`,
       description: `${headline}\n\nDetails.`,
@@ -84,19 +86,19 @@ it('cuts a long headline at a word and keeps the whole of it in the description'
 })
 
 it('starts at an effective time that is after the sent time', () => {
-  expect(interpret({ info: { effective: NOW + HOUR_MS } })).toMatchObject({
+  expect(interpretMessage({ info: { effective: NOW + HOUR_MS } })).toMatchObject({
     content: { startsAt: NOW + HOUR_MS },
   })
 })
 
 it('starts at once when the provider’s clock is ahead', () => {
   const sent = NOW + HOUR_MS
-  expect(interpret({ sent, info: { effective: sent } })).toMatchObject({
+  expect(interpretMessage({ sent, info: { effective: sent } })).toMatchObject({
     content: { startsAt: NOW },
   })
 })
 
 it('starts at once when one of several infos applies now', () => {
   const infos = [{ severity: 'Extreme', effective: NOW + HOUR_MS }, { severity: 'Severe' }]
-  expect(interpret({ infos })).toMatchObject({ content: { startsAt: NOW } })
+  expect(interpretMessage({ infos })).toMatchObject({ content: { startsAt: NOW } })
 })

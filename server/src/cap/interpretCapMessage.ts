@@ -36,7 +36,7 @@ export function interpretCapMessage(
   if (messageType === 'Cancel') return { kind: 'cancellation', reason: 'It is a Cancel message.' }
 
   const selectedInfos = selectLanguage(
-    infos.filter((info) => !info.isOver && (info.expiresAt ?? Infinity) > now),
+    infos.filter((info) => !info.isEventOver && (info.expiresAt ?? Infinity) > now),
     language,
   )
   const [primaryInfo] = selectedInfos.toSorted(
@@ -107,7 +107,7 @@ function mergeAreas(infos: CapInfo[]): string[] {
 
 function describeInactiveInfos(infos: CapInfo[]): string {
   if (infos.length === 0) return 'It has no <info> block.'
-  return infos.some((info) => info.isOver)
+  return infos.some((info) => info.isEventOver)
     ? 'It says that the event is over (AllClear or Past).'
     : 'It had already expired.'
 }

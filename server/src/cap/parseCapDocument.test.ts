@@ -11,12 +11,12 @@ import { parseCapDocument } from './parseCapDocument.js'
 const ALERT_XML = createCapXml()
 const ACCENTED_XML = createCapXml({ info: { headline: 'Évacuez' } })
 
-function parse(body: string | Buffer, contentType?: string): CapParseResult {
+function parseBody(body: string | Buffer, contentType?: string): CapParseResult {
   return parseCapDocument({ body: Buffer.from(body), contentType })
 }
 
 function readDocument(body: string | Buffer, contentType?: string): CapDocument {
-  const result = parse(body, contentType)
+  const result = parseBody(body, contentType)
   if (!result.isValid) throw new Error(result.reason)
   return result.document
 }
@@ -199,7 +199,7 @@ describe('refusals', () => {
       '2000',
     ],
   ])('names the cause for %s', (_input, body, code, cause) => {
-    expect(parse(body)).toEqual({
+    expect(parseBody(body)).toEqual({
       isValid: false,
       code,
       reason: expect.stringContaining(cause) as string,

@@ -29,12 +29,12 @@ export function readCapMessage(alert: XmlElement): CapMessage {
     const allowedValues = CAP_STATUSES.join(', ')
     throw new CapError(
       'invalid_cap',
-      `<status> is ${quote(statusText)}; use one of ${allowedValues}.`,
+      `<status> is ${quoteText(statusText)}; use one of ${allowedValues}.`,
     )
   }
   const typeText = readText(alert, 'msgType')
   const messageType = matchCode(CAP_MESSAGE_TYPES, typeText)
-  if (!messageType) warnings.add(`<msgType> is ${quote(typeText)} and was read as Alert.`)
+  if (!messageType) warnings.add(`<msgType> is ${quoteText(typeText)} and was read as Alert.`)
 
   const referencedIdentifiers = parseReferences(readTexts(alert, 'references').join(' '))
   const infoElements = findElements(alert, 'info')
@@ -72,7 +72,7 @@ function readInfo(info: XmlElement, warnings: Set<string>): CapInfo {
     instruction: readLimited('instruction', convertToPlainText),
     description: readLimited('description', convertToPlainText),
     severity: matchCode(alertSeveritySchema.options, readText(info, 'severity')) ?? 'unknown',
-    isOver: hasValue(info, 'responseType', 'AllClear') || hasValue(info, 'urgency', 'Past'),
+    isEventOver: hasValue(info, 'responseType', 'AllClear') || hasValue(info, 'urgency', 'Past'),
     isSilent: findElements(info, 'parameter').some(
       (parameter) =>
         hasValue(parameter, 'valueName', 'silent') && hasValue(parameter, 'value', 'true'),
@@ -106,7 +106,10 @@ function readSentTime(alert: XmlElement, warnings: Set<string>): number {
   const sentAtUtc = parseTime(`${text}Z`)
   if (sentAtUtc === null) {
     const example = '2027-01-31T09:30:00-05:00'
-    throw new CapError('invalid_cap', `<sent> is ${quote(text)}; use a time such as ${example}.`)
+    throw new CapError(
+      'invalid_cap',
+      `<sent> is ${quoteText(text)}; use a time such as ${example}.`,
+    )
   }
   warnings.add('<sent> has no time zone and was read as UTC.')
   return sentAtUtc
@@ -153,6 +156,6 @@ function matchCode<Code extends string>(codes: readonly Code[], text: string): C
   return codes.find((code) => code.toLowerCase() === text.toLowerCase())
 }
 
-function quote(text: string): string {
+function quoteText(text: string): string {
   return JSON.stringify(truncateAtWord(text, MAX_QUOTED_LENGTH))
 }

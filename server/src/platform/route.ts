@@ -92,7 +92,7 @@ export function defineRoute<
   return {
     ...definition,
     async run(request, response, authenticator) {
-      let principal = await authorize(access, request, authenticator)
+      let principal = await authorizeRequest(access, request, authenticator)
       const input = {
         params: params && parseInput(params, request.params),
         query: query && parseInput(query, request.query),
@@ -102,7 +102,8 @@ export function defineRoute<
         response,
       }
       // A user can be removed or demoted while a slow body arrives.
-      if (body && 'user' in principal) principal = await authorize(access, request, authenticator)
+      if (body && 'user' in principal)
+        principal = await authorizeRequest(access, request, authenticator)
       response.status(getSuccessStatus(definition))
       const reply = await handle({ ...principal, ...input } as HandlerInput<A, Params, Query, Body>)
       if (definition.response) sendJson(response, reply)
@@ -115,7 +116,7 @@ export function getSuccessStatus(route: RouteDefinition): number {
   return route.status ?? (route.response || route.rawResponse ? 200 : 204)
 }
 
-async function authorize(
+async function authorizeRequest(
   access: Access,
   request: Request,
   authenticator: Authenticator,
