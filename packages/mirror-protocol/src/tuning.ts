@@ -1,14 +1,17 @@
 /**
- * Every setting that departs from WebRTC's defaults. The display applies them all, so a sender
- * needs no tuning. The Android module and the browser preview both read this file.
+ * Every setting of the display that departs from WebRTC's defaults. They apply to any sender,
+ * through the answer. The Android module and the browser preview both read this file.
  */
 
 /** Skips the bandwidth estimator's ramp from 300 kbit/s, which delays the first sharp frame. */
 export const START_BITRATE_KBPS = 10_000
 export const MAX_BITRATE_KBPS = 20_000
 
-/** The answer lists the offered codecs in this order, and the sender uses the first. */
-export const VIDEO_CODEC_PREFERENCE = ['VP8', 'H264', 'VP9', 'AV1']
+/**
+ * The answer lists the offered codecs in this order, and the sender uses the first. VP9 shows a
+ * changed slide sooner and sharper than VP8, at the cost of a slower first frame.
+ */
+export const VIDEO_CODEC_PREFERENCE = ['VP9', 'VP8', 'H264', 'AV1']
 
 /** Opus parameters for music and film sound; its defaults suit mono speech. */
 export const OPUS_PARAMETERS = { stereo: 1, maxaveragebitrate: 128_000 }

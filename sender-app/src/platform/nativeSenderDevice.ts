@@ -5,8 +5,11 @@ import { RTCPeerConnection as NativePeerConnection, RTCRtpSender } from 'react-n
 import { captureAndroidScreen } from './captureAndroidScreen'
 import { captureIosScreen } from './captureIosScreen'
 
-/** iOS invalidates the hardware H.264 encoder of an app in the background. */
-const BACKGROUND_SAFE_CODECS = ['video/VP8', 'video/rtx']
+/**
+ * iOS invalidates the hardware H.264 encoder of an app in the background, and most phones encode
+ * VP9 in software, which costs more power than VP8.
+ */
+const OFFERED_CODECS = ['video/VP8', 'video/rtx']
 
 type NativeConfiguration = ConstructorParameters<typeof NativePeerConnection>[0]
 
@@ -20,7 +23,7 @@ export function createNativeSenderDevice(): SenderDevice {
     // The iOS bridge passes degradationPreference as a string where WebRTC expects a number. A
     // native screen source already keeps its resolution.
     supportsContentMode: false,
-    videoCodecs: isIos ? listBackgroundSafeCodecs() : undefined,
+    videoCodecs: listOfferedCodecs(),
     captureScreen: ({ signal }) => (isIos ? captureIosScreen(signal) : captureAndroidScreen()),
     createPeerConnection: (configuration) =>
       new NativePeerConnection(
@@ -29,7 +32,7 @@ export function createNativeSenderDevice(): SenderDevice {
   }
 }
 
-function listBackgroundSafeCodecs(): RTCRtpCodec[] {
+function listOfferedCodecs(): RTCRtpCodec[] {
   const codecs = RTCRtpSender.getCapabilities('video').codecs as unknown as RTCRtpCodec[]
-  return codecs.filter((codec) => BACKGROUND_SAFE_CODECS.includes(codec.mimeType))
+  return codecs.filter((codec) => OFFERED_CODECS.includes(codec.mimeType))
 }

@@ -5,12 +5,13 @@ export type ContentMode = (typeof CONTENT_MODES)[number]
 export const MAX_CAPTURE_WIDTH_PX = 1920
 export const MAX_CAPTURE_HEIGHT_PX = 1080
 
+/** Keeps the first key frame small: a full one overflows a slow link before it has been measured. */
+export const FIRST_FRAME_MAX_BITRATE_BPS = 1_000_000
+
 export interface EncoderSettings {
   contentHint: 'text' | 'detail' | 'motion'
   degradationPreference: RTCDegradationPreference
   frameRate: number
-  /** In bit/s. Without it, the limit in the display's answer applies. */
-  maxBitrate?: number
 }
 
 export const ENCODER_SETTINGS: Record<ContentMode, EncoderSettings> = {

@@ -1,7 +1,7 @@
 import { CONTROL_CHANNEL_LABEL, CONTROL_CHANNEL_OPTIONS } from '../channelMessages'
 import { PEER_CONNECTION_CONFIGURATION } from '../tuning'
 import type { ScreenCapture, SenderDevice } from './device'
-import { ENCODER_SETTINGS, type ContentMode } from './encoderSettings'
+import { ENCODER_SETTINGS, FIRST_FRAME_MAX_BITRATE_BPS, type ContentMode } from './encoderSettings'
 import type { WhipResource } from './whipClient'
 
 /** The pool gathers host candidates before there is a local description. */
@@ -15,6 +15,8 @@ export interface OutboundPeer {
   applyAnswer(resource: WhipResource): Promise<void>
   /** With null, nothing is sent and the display keeps its last frame. */
   sendCapture(capture: ScreenCapture | null, contentMode: ContentMode): Promise<void>
+  /** Leaves only the limit in the display's answer, once the first frame is on screen. */
+  removeBitrateLimit(): Promise<void>
 }
 
 export async function createOutboundPeer(
@@ -28,6 +30,17 @@ export async function createOutboundPeer(
     const audio = hasAudio ? connection.addTransceiver('audio', { direction: 'sendonly' }) : null
     const channel = connection.createDataChannel(CONTROL_CHANNEL_LABEL, CONTROL_CHANNEL_OPTIONS)
     const { sdp: offerSdp = '' } = await connection.createOffer()
+    let appliedContentMode: ContentMode | null = null
+    let maxBitrate: number | undefined = FIRST_FRAME_MAX_BITRATE_BPS
+
+    async function applyContentMode(
+      track: MediaStreamTrack,
+      contentMode: ContentMode,
+    ): Promise<void> {
+      appliedContentMode = contentMode
+      track.contentHint = ENCODER_SETTINGS[contentMode].contentHint
+      await setEncoderParameters(video.sender, contentMode, maxBitrate)
+    }
 
     return {
       connection,
@@ -49,10 +62,16 @@ export async function createOutboundPeer(
         await Promise.all([
           capture &&
             device.supportsContentMode &&
-            applyContentMode(video.sender, capture.videoTrack, contentMode),
+            applyContentMode(capture.videoTrack, contentMode),
           video.sender.replaceTrack(capture?.videoTrack ?? null),
           audio?.sender.replaceTrack(capture?.audioTrack ?? null),
         ])
+      },
+
+      async removeBitrateLimit() {
+        maxBitrate = undefined
+        if (appliedContentMode)
+          await setEncoderParameters(video.sender, appliedContentMode, maxBitrate)
       },
     }
   } catch (error) {
@@ -61,14 +80,12 @@ export async function createOutboundPeer(
   }
 }
 
-async function applyContentMode(
+async function setEncoderParameters(
   sender: RTCRtpSender,
-  track: MediaStreamTrack,
   contentMode: ContentMode,
+  maxBitrate: number | undefined,
 ): Promise<void> {
-  const { contentHint, degradationPreference, frameRate, maxBitrate } =
-    ENCODER_SETTINGS[contentMode]
-  track.contentHint = contentHint
+  const { degradationPreference, frameRate } = ENCODER_SETTINGS[contentMode]
   const parameters = sender.getParameters()
   const encodings = parameters.encodings.map((encoding) => ({
     ...encoding,

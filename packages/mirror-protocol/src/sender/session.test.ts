@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest'
 import { FIRST_FRAME_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from '../whip'
+import { FIRST_FRAME_MAX_BITRATE_BPS } from './encoderSettings'
 import { createSdp } from './test/fakeDevice'
 import { createTestSender, SERVER_URL, TARGET } from './test/testSender'
 
@@ -16,6 +17,18 @@ test('presenting begins only once the display has the picture on screen', async 
   device.peer.receiveStatus({ code: '1234' })
 
   expect(getState()).toMatchObject({ phase: 'presenting', presentation: { code: '1234' } })
+})
+
+test('the bitrate is limited only until the picture is on screen', async () => {
+  const { sender, device } = createTestSender()
+  await sender.start(TARGET, '4827')
+  const getMaxBitrate = () => device.peer.senders.video.parameters.encodings[0].maxBitrate
+
+  device.peer.receiveStatus({ isOnScreen: false })
+  expect(getMaxBitrate()).toBe(FIRST_FRAME_MAX_BITRATE_BPS)
+  device.peer.receiveStatus({ isOnScreen: true })
+
+  expect(getMaxBitrate()).toBeUndefined()
 })
 
 test('the first candidate is sent at once, and those found meanwhile in one request', async () => {

@@ -106,8 +106,11 @@ export function startSession(
     if (message?.type === 'session_ended') {
       endSession(message.reason === 'timeout' && !isOnScreen ? 'no_picture' : message.reason)
     } else if (message && !isOver) {
-      isOnScreen ||= message.isOnScreen
-      if (isOnScreen) clearTimeout(firstFrameTimer)
+      if (message.isOnScreen && !isOnScreen) {
+        isOnScreen = true
+        clearTimeout(firstFrameTimer)
+        void peer.removeBitrateLimit()
+      }
       listener.onStatus(message)
     }
   }
