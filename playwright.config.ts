@@ -6,7 +6,6 @@ export default defineConfig({
   outputDir: resolve(process.env.BUILD_DIRECTORY ?? '.', 'test-results'),
   forbidOnly: true,
   fullyParallel: true,
-  workers: 1,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -19,7 +18,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['network/**', 'screenshots/**'] },
-    { name: 'network', testDir: 'e2e/network' },
+    { name: 'network', testDir: 'e2e/network', workers: 1 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
 })
