@@ -10,7 +10,7 @@ import { DEMO_EMAILS, DEMO_PASSWORD } from '../e2e/support/adminClient'
 import { SERVER_DIRECTORY } from '../e2e/support/paths'
 import { waitUntil } from '../e2e/support/waitUntil'
 import { startLanBridge } from '../receiver/dev/mirroring/lanBridgeServer.mjs'
-import { EXPO_ENVIRONMENT } from './expoEnvironment'
+import { EXPO_ENVIRONMENT } from '../scripts/expoEnvironment'
 
 const LOOPBACK_ADDRESS = '127.0.0.1'
 const START_TIMEOUT_MS = 300_000
