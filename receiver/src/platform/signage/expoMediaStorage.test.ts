@@ -43,16 +43,14 @@ test('deleting a missing file is not an error', async () => {
 
 test('the checksum comes from the asynchronous API', async () => {
   const { uri } = writeFile('clip', 'video')
-  jest
-    .mocked(getInfoAsync)
-    .mockResolvedValue({
-      exists: true,
-      md5: 'abc',
-      uri,
-      size: 5,
-      isDirectory: false,
-      modificationTime: 0,
-    })
+  jest.mocked(getInfoAsync).mockResolvedValue({
+    exists: true,
+    md5: 'abc',
+    uri,
+    size: 5,
+    isDirectory: false,
+    modificationTime: 0,
+  })
 
   expect(await storage.computeMd5('clip')).toBe('abc')
   expect(getInfoAsync).toHaveBeenCalledWith(uri, { md5: true })
