@@ -31,12 +31,14 @@ export function issuePairingCode(
   const pollToken = generateToken()
   const { deviceCredential, revocationToken } = deriveDeviceTokens(pollToken)
   const expiresAt = now + PAIRING_CODE_LIFETIME_MS
-  // Otherwise every request of a device would scan the rows of all its earlier ones.
+  // Otherwise every request of a device would scan the rows of all its earlier ones. The latest
+  // stays, so that an administrator who is still typing it is told that it has expired.
   getStatement(
     database,
     `DELETE FROM pairing_codes
-     WHERE device_id = ? AND expires_at <= ? AND claimed_by_organization_id IS NULL`,
-  ).run(device.deviceId, now)
+     WHERE device_id = :deviceId AND expires_at <= :now AND claimed_by_organization_id IS NULL
+       AND rowid < (SELECT max(rowid) FROM pairing_codes WHERE device_id = :deviceId)`,
+  ).run({ now, deviceId: device.deviceId })
   getStatement(
     database,
     'UPDATE pairing_codes SET expires_at = :now WHERE device_id = :deviceId AND expires_at > :now',
