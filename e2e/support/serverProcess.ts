@@ -3,10 +3,12 @@ import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import getPort from 'get-port'
+import getPort, { portNumbers } from 'get-port'
 import { getBuildDirectory, SERVER_DIRECTORY } from './paths'
 import { waitUntil } from './waitUntil'
 
+const FIRST_PORT = 20_000
+const PORTS_PER_WORKER = 100
 const ENTRY_ARGUMENTS = {
   memory: ['--import', 'tsx', 'dev/main.ts', '--memory'],
   dev: ['--import', 'tsx', 'dev/main.ts'],
@@ -40,9 +42,18 @@ export interface ServerProcess {
   dispose(): Promise<void>
 }
 
+/**
+ * A port is unbound until its server has started, so each Playwright worker has a range of its own,
+ * below the ephemeral ports.
+ */
+function findFreePort(): Promise<number> {
+  const firstPort = FIRST_PORT + Number(process.env.TEST_PARALLEL_INDEX ?? 0) * PORTS_PER_WORKER
+  return getPort({ port: portNumbers(firstPort, firstPort + PORTS_PER_WORKER - 1) })
+}
+
 /** Starts the real server in a child process, on loopback and a temporary data directory. */
 export async function startServerProcess(options: ServerOptions = {}): Promise<ServerProcess> {
-  const port = options.port ?? (await getPort())
+  const port = options.port ?? (await findFreePort())
   const url = `http://localhost:${port}`
   const dataDirectory = await mkdtemp(join(tmpdir(), 'hallbeam-'))
   const environment = {
